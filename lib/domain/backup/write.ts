@@ -1,0 +1,18 @@
+import type { Instant } from '../days';
+import { allSkips } from '../ledger';
+import type { Book } from '../model';
+import { BACKUP_VERSION } from './format';
+
+/** `extras` are keys that import ignores. */
+export const backupText = (
+  { ledger, ...details }: Book,
+  exportedAt: Instant,
+  extras?: object,
+): string =>
+  JSON.stringify({
+    formatVersion: BACKUP_VERSION,
+    exportedAt,
+    records: allSkips(ledger),
+    ...details,
+    ...extras,
+  });

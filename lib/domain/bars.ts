@@ -1,0 +1,49 @@
+import {
+  daysIn,
+  monthOf,
+  monthRange,
+  monthsBetween,
+  shiftDay,
+  shiftMonth,
+  type Day,
+  type Month,
+} from './days';
+import { monthsOldestFirst } from './ledger';
+import type { Ledger } from './model';
+import { tallyOn } from './totals';
+
+export const CHART_PERIODS = ['week', 'month', 'all'] as const;
+export type ChartPeriod = (typeof CHART_PERIODS)[number];
+
+/** `key` is a day or a month. */
+export type Bar = { key: string; yen: number };
+
+/** Every month from the first record to the last or today, and at least the latest `atLeast`. */
+export function monthsInUse(ledger: Ledger, today: Day, atLeast: number): Month[] {
+  const recorded = monthsOldestFirst(ledger).map(([month]) => month);
+  const ends = [...recorded, shiftMonth(monthOf(today), 1 - atLeast), monthOf(today)].sort();
+  return monthsBetween(ends[0] ?? monthOf(today), ends.at(-1) ?? monthOf(today));
+}
+
+export function periodBars(ledger: Ledger, today: Day, period: ChartPeriod): Bar[] {
+  const keys =
+    period === 'all'
+      ? monthsInUse(ledger, today, 6)
+      : daysIn(
+          period === 'week' ? { from: shiftDay(today, -6), to: today } : monthRange(monthOf(today)),
+        );
+  return keys.map((key) => ({ key, yen: tallyOn(ledger, key).yen }));
+}
+
+export const twelveMonthBars = (ledger: Ledger, today: Day, categoryId: string): Bar[] =>
+  monthsBetween(shiftMonth(monthOf(today), -11), monthOf(today)).map((key) => ({
+    key,
+    yen: tallyOn(ledger, key, { categoryId }).yen,
+  }));
+
+/** A round top for a value scale, whose half is round too. */
+export function scaleTop(largestYen: number): number {
+  if (largestYen === 0) return 1000;
+  const unit = Math.max(Number(`1e${String(largestYen).length - 1}`), 10);
+  return ([1, 2, 3, 4, 6, 8].find((step) => step * unit >= largestYen) ?? 10) * unit;
+}

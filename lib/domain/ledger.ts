@@ -1,0 +1,77 @@
+import { monthOf, type Month } from './days';
+import type { Ledger, Skip } from './model';
+
+export type SkipRef = { id: string; month: Month };
+
+export const refOf = (skip: Skip): SkipRef => ({ id: skip.id, month: monthOf(skip.occurredAt) });
+
+/** Caches by identity, which is safe because ledgers and their months never change in place. */
+export function memoByIdentity<Key extends object, Value>(compute: (key: Key) => Value) {
+  const cache = new WeakMap<Key, Value>();
+  return (key: Key): Value => {
+    const value = cache.get(key) ?? compute(key);
+    cache.set(key, value);
+    return value;
+  };
+}
+
+export const monthsOldestFirst = memoByIdentity((ledger: Ledger) =>
+  Object.entries(ledger).sort(([a], [b]) => (a < b ? -1 : 1)),
+);
+
+function comesBefore(a: Skip, b: Skip): boolean {
+  if (a.occurredAt !== b.occurredAt) return a.occurredAt < b.occurredAt;
+  return a.createdAt === b.createdAt ? a.id < b.id : a.createdAt < b.createdAt;
+}
+
+// Frozen months are skipped by Immer, which would otherwise walk every record on each change.
+function withMonth(ledger: Ledger, month: Month, skips: Skip[]): Ledger {
+  const next = { ...ledger, [month]: Object.freeze(skips) };
+  if (skips.length === 0) delete next[month];
+  return next;
+}
+
+export function ledgerOf(skips: Iterable<Skip>): Ledger {
+  const months: Record<Month, Skip[]> = {};
+  for (const skip of skips) (months[monthOf(skip.occurredAt)] ??= []).push(skip);
+  for (const month of Object.values(months)) {
+    Object.freeze(month.sort((a, b) => (comesBefore(a, b) ? -1 : 1)));
+  }
+  return months;
+}
+
+export const allSkips = (ledger: Ledger): Skip[] =>
+  monthsOldestFirst(ledger).flatMap(([, skips]) => skips);
+
+export const findSkip = (ledger: Ledger, { id, month }: SkipRef): Skip | undefined =>
+  Object.hasOwn(ledger, month) ? ledger[month]?.find((skip) => skip.id === id) : undefined;
+
+export function insertSkip(ledger: Ledger, skip: Skip): Ledger {
+  const month = monthOf(skip.occurredAt);
+  const skips = [...(ledger[month] ?? [])];
+  skips.splice(skips.findLastIndex((other) => comesBefore(other, skip)) + 1, 0, skip);
+  return withMonth(ledger, month, skips);
+}
+
+export const removeSkip = (ledger: Ledger, { id, month }: SkipRef): Ledger =>
+  withMonth(
+    ledger,
+    month,
+    (ledger[month] ?? []).filter((skip) => skip.id !== id),
+  );
+
+/** Months with nothing to move keep their identity, so they are neither re-summed nor rewritten. */
+export function recategorise(
+  ledger: Ledger,
+  moves: (skip: Skip) => boolean,
+  categoryId: string,
+): Ledger {
+  return Object.fromEntries(
+    Object.entries(ledger).map(([month, skips]) => [
+      month,
+      skips.some(moves)
+        ? Object.freeze(skips.map((skip) => (moves(skip) ? { ...skip, categoryId } : skip)))
+        : skips,
+    ]),
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  ALL_DAYS,
+  dayOf,
+  firstDayOf,
+  isWithin,
+  monthOf,
+  shiftDay,
+  shiftMonth,
+  type Day,
+  type DayRange,
+} from './days';
+import { monthsOldestFirst } from './ledger';
+import type { Ledger, Skip } from './model';
+import { summariseMonth, summariseRange, tallyIn, tallyOn, type Scope } from './totals';
+
+/** The first day whose records are listed: without Pro, the first of the previous month. */
+export const listedFrom = (today: Day, isPro: boolean): Day =>
+  isPro ? ALL_DAYS.from : firstDayOf(shiftMonth(monthOf(today), -1));
+
+/** Lazy, and skips months with no match, so the cost follows what is taken. */
+function* newestFirst(ledger: Ledger, range: DayRange, scope: Scope): Generator<Skip> {
+  for (const [month, skips] of [...monthsOldestFirst(ledger)].reverse()) {
+    if (month < monthOf(range.from)) return;
+    if (month > monthOf(range.to) || !tallyIn(summariseMonth(skips), scope).count) continue;
+    for (let index = skips.length - 1; index >= 0; index--) {
+      const skip = skips[index];
+      if (!skip || (scope.categoryId && skip.categoryId !== scope.categoryId)) continue;
+      if (scope.goalId && skip.goalId !== scope.goalId) continue;
+      if (isWithin(dayOf(skip.occurredAt), range)) yield skip;
+    }
+  }
+}
+
+export function latestSkips(ledger: Ledger, range: DayRange, scope: Scope, limit: number): Skip[] {
+  const skips: Skip[] = [];
+  for (const skip of newestFirst(ledger, range, scope)) {
+    if (skips.push(skip) >= limit) break;
+  }
+  return skips;
+}
+
+export type ListedSkip = {
+  skip: Skip;
+  /** The whole day's subtotal, on the day's first row only. */
+  dayYen: number | null;
+  endsDay: boolean;
+};
+
+export type ListQuery = Scope & { range: DayRange; from: Day; limit: number };
+
+/** The rows of a list of records, and the count that the free window holds back from it. */
+export function listSkips(ledger: Ledger, { range, from, limit, ...scope }: ListQuery) {
+  const open = { from: range.from > from ? range.from : from, to: range.to };
+  const eve = shiftDay(from, -1);
+  const locked = { from: range.from, to: range.to < eve ? range.to : eve };
+  const skips = latestSkips(ledger, open, scope, limit);
+  const rows = skips.map((skip, index): ListedSkip => {
+    const day = dayOf(skip.occurredAt);
+    const sameDay = (offset: number) => skips[index + offset]?.occurredAt.startsWith(day);
+    return {
+      skip,
+      dayYen: sameDay(-1) ? null : tallyOn(ledger, day, scope).yen,
+      endsDay: !sameDay(1),
+    };
+  });
+  return { rows, heldBack: tallyIn(summariseRange(ledger, locked), scope).count };
+}

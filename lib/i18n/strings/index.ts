@@ -1,0 +1,25 @@
+import * as backup from './backup';
+import * as calculator from './calculator';
+import * as categories from './categories';
+import * as common from './common';
+import * as goals from './goals';
+import * as icons from './icons';
+import * as records from './records';
+import * as settings from './settings';
+
+const GROUPS = {
+  ...common,
+  ...records,
+  ...categories,
+  ...icons,
+  ...calculator,
+  ...goals,
+  ...settings,
+  ...backup,
+};
+
+export type Language = 'en' | 'ja';
+export type Strings = { [Group in keyof typeof GROUPS]: (typeof GROUPS)[Group]['en'] };
+
+export const stringsIn = (language: Language) =>
+  Object.fromEntries(Object.entries(GROUPS).map(([name, group]) => [name, group[language]]));
