@@ -1,0 +1,54 @@
+import { useState, type CSSProperties } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isDay } from '@/lib/domain/days';
+
+import type { DayPickerProps } from './DayPicker';
+
+const cover: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  height: '100%',
+  border: 0,
+  padding: 0,
+  opacity: 0,
+  cursor: 'pointer',
+};
+
+/** Lays an unseen date input over its children. */
+export function DayPicker({ day, range, label, testID, onPick, children }: DayPickerProps) {
+  // Holds the half-typed dates that pass through a focused input.
+  const [typing, setTyping] = useState<string | null>(null);
+  return (
+    <View style={typing !== null && styles.focused}>
+      <View aria-hidden>{children}</View>
+      <input
+        type="date"
+        aria-label={label}
+        data-testid={testID}
+        min={range.from}
+        max={range.to}
+        value={typing ?? day}
+        style={cover}
+        onClick={(event) => event.currentTarget.showPicker()}
+        onFocus={() => setTyping(day)}
+        onBlur={() => setTyping(null)}
+        onChange={({ target: { value } }) => {
+          setTyping(value);
+          if (isDay(value)) onPick(value);
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  focused: {
+    borderRadius: 20,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: 'gray',
+    outlineOffset: -1,
+  },
+});

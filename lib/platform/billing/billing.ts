@@ -1,0 +1,16 @@
+import type { Entitlement } from '@/lib/domain/model';
+
+export const PRO_PRODUCT_ID = 'app.expensesavingtracker.pro';
+
+export type Product = { productId: string; price: string; familyShareable: boolean };
+export type Ownership = Pick<Entitlement, 'source' | 'productId'>;
+export type PurchaseOutcome = 'purchased' | 'cancelled' | 'pending' | 'error';
+
+/** `restore` and `getEntitlement` give null only when a store that was reached says no. Unknown rejects. */
+export type Billing = {
+  kind: 'store' | 'test';
+  getProduct(): Promise<Product>;
+  purchase(): Promise<PurchaseOutcome>;
+  restore(): Promise<Ownership | null>;
+  getEntitlement(): Promise<Ownership | null>;
+};

@@ -1,0 +1,5 @@
+import { momentOf, type Moment } from '@/lib/domain/days';
+
+export type Clock = { now(): Moment };
+
+export const deviceClock: Clock = { now: () => momentOf(new Date()) };

@@ -1,0 +1,4 @@
+export function watchUncaughtErrors(report: () => void): () => void {
+  window.addEventListener('error', report);
+  return () => window.removeEventListener('error', report);
+}

@@ -1,0 +1,89 @@
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Day } from '@/lib/domain/days';
+
+import { isRemoval, type Toast } from './notices';
+import type { FaultReason } from './storage/format';
+
+/** `period` is a day or a month. */
+export type HistoryFilter = { period: string | null; categoryId: string | null };
+
+export const CALCULATOR_MODES = ['purchase', 'pace', 'target'] as const;
+export type CalculatorView = { mode: (typeof CALCULATOR_MODES)[number]; categoryId: string | null };
+
+/** State that lasts only as long as the app runs. */
+type Session = {
+  phase: 'loading' | 'ready' | FaultReason;
+  today: Day;
+  toasts: Toast[];
+  toastsShown: number;
+  historyFilter: HistoryFilter;
+  calculatorView: CalculatorView;
+  /** Where each deleted category's records went, for an Undo that comes after. */
+  mergedInto: [fromId: string, intoId: string][];
+};
+
+const initialState: Session = {
+  phase: 'loading',
+  today: '',
+  toasts: [],
+  toastsShown: 0,
+  historyFilter: { period: null, categoryId: null },
+  calculatorView: { mode: 'purchase', categoryId: null },
+  mergedInto: [],
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    phaseChanged(session, { payload }: PayloadAction<Session['phase']>) {
+      session.phase = payload;
+    },
+    dayRead(session, { payload }: PayloadAction<Day>) {
+      session.today = payload;
+    },
+    toastShown(
+      session,
+      { payload: { notice, badges = [] } }: PayloadAction<Pick<Toast, 'notice'> & Partial<Toast>>,
+    ) {
+      if (notice.kind === 'imported' || notice.kind === 'erased') {
+        // Nothing from the replaced data may be undone into the new.
+        Object.assign(session, {
+          toasts: [],
+          mergedInto: [],
+          historyFilter: initialState.historyFilter,
+        });
+      }
+      if (notice.kind === 'merged')
+        session.mergedInto.push([notice.merge.category.id, notice.merge.intoId]);
+      // A newer toast never takes away the chance to undo a removal, and neither does a failure.
+      const kept = session.toasts.filter(
+        (toast) =>
+          isRemoval(toast.notice) || (notice.kind === 'problem' && toast.notice.kind !== 'problem'),
+      );
+      session.toasts = [
+        ...kept,
+        freeze({ id: ++session.toastsShown, notice, badges }) as (typeof kept)[number],
+      ];
+    },
+    toastDismissed(session, { payload }: PayloadAction<number>) {
+      session.toasts = session.toasts.filter(({ id }) => id !== payload);
+    },
+    historyFiltered(session, { payload }: PayloadAction<Partial<HistoryFilter>>) {
+      Object.assign(session.historyFilter, payload);
+    },
+    calculatorViewed(session, { payload }: PayloadAction<Partial<CalculatorView>>) {
+      Object.assign(session.calculatorView, payload);
+    },
+  },
+});
+
+export const {
+  phaseChanged,
+  dayRead,
+  toastShown,
+  toastDismissed,
+  historyFiltered,
+  calculatorViewed,
+} = sessionSlice.actions;
