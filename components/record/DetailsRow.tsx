@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipFace } from '@/components/ui/Chip';
+import { ChipStrip } from '@/components/ui/ChipStrip';
+import { useDateWords } from '@/hooks/useDateWords';
+import type { RecordDraft } from '@/hooks/useRecordDraft';
+import { useSelect } from '@/hooks/useStore';
+import { dayOf, shiftDay, type Day, type WallTime } from '@/lib/domain/days';
+import { DayPicker } from '@/lib/platform/DayPicker';
+import { selectGoal, selectGoals, selectToday } from '@/lib/store/selectors';
+
+/** What fills the pad's place. */
+export type Panel = 'pad' | 'note' | 'goal' | 'category';
+
+type Props = {
+  chosenDay: Day | null;
+  storedAt?: WallTime;
+  goalId: string | null;
+  hasNote: boolean;
+  panel: Panel;
+  onChange: (changes: Partial<RecordDraft>) => void;
+  onPanel: (panel: Panel) => void;
+};
+
+const EARLIEST_OFFERED = '2000-01-01';
+
+export function DetailsRow({
+  chosenDay,
+  storedAt,
+  goalId,
+  hasNote,
+  panel,
+  onChange,
+  onPanel,
+}: Props) {
+  const { t } = useTranslation();
+  const dates = useDateWords();
+  const today = useSelect(selectToday);
+  const goal = useSelect((state) => selectGoal(state, goalId));
+  const hasGoals = useSelect((state) =>
+    selectGoals(state).some(({ status }) => status !== 'archived'),
+  );
+  const day = chosenDay ?? (storedAt ? dayOf(storedAt) : today);
+  const yesterday = shiftDay(today, -1);
+  const dayLabel = day === today ? t('common.today') : dates.short(day);
+  const toggle = (wanted: Panel) => onPanel(panel === wanted ? 'pad' : wanted);
+
+  return (
+    <ChipStrip>
+      <DayPicker
+        testID="record-date"
+        label={t('record.date', { day: dayLabel })}
+        doneLabel={t('common.done')}
+        day={day}
+        range={{ from: EARLIEST_OFFERED, to: today }}
+        onPick={(picked) => onChange(picked > today ? { hint: 'futureDay' } : { day: picked })}
+      >
+        <ChipFace icon="calendar-blank-outline" label={dayLabel} />
+      </DayPicker>
+      <Chip
+        testID="record-yesterday"
+        role="checkbox"
+        label={t('common.yesterday')}
+        chosen={day === yesterday}
+        onPress={() => onChange({ day: day !== yesterday ? yesterday : storedAt ? today : null })}
+      />
+      <Chip
+        testID="record-note-open"
+        icon={hasNote ? 'check' : undefined}
+        label={t('record.note')}
+        aria-expanded={panel === 'note'}
+        onPress={() => toggle('note')}
+      />
+      {(hasGoals || goal) && (
+        <Chip
+          testID="record-goal"
+          label={goal ? `${goal.emoji} ${goal.name}` : t('record.goal')}
+          aria-expanded={panel === 'goal'}
+          onPress={() => toggle('goal')}
+        />
+      )}
+    </ChipStrip>
+  );
+}

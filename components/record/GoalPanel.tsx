@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-actions-sheet';
+
+import { Chip } from '@/components/ui/Chip';
+import { layout } from '@/components/ui/layout';
+import { Txt } from '@/components/ui/Txt';
+import { useSelect } from '@/hooks/useStore';
+import { selectGoals } from '@/lib/store/selectors';
+
+type Props = {
+  chosenId: string | null;
+  keptId?: string | null;
+  onChoose: (id: string | null) => void;
+};
+
+export function GoalPanel({ chosenId, keptId, onChoose }: Props) {
+  const { t } = useTranslation();
+  const goals = useSelect(selectGoals).filter(
+    ({ id, status }) => status !== 'archived' || id === keptId,
+  );
+  return (
+    <ScrollView style={styles.panel} keyboardShouldPersistTaps="handled">
+      <Txt kind="detail" ink="muted" style={styles.label}>
+        {t('record.countToward')}
+      </Txt>
+      <View role="radiogroup" aria-label={t('record.countToward')} style={layout.wrap}>
+        <Chip
+          testID="goal-chip-none"
+          label={t('record.noGoal')}
+          chosen={chosenId === null}
+          onPress={() => onChoose(null)}
+        />
+        {goals.map(({ id, emoji, name }) => (
+          <Chip
+            key={id}
+            testID={`goal-chip-${id}`}
+            label={`${emoji} ${name}`}
+            chosen={id === chosenId}
+            onPress={() => onChoose(id)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { height: 192, flexGrow: 0, flexShrink: 0 },
+  label: { paddingVertical: 6 },
+});

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { Invitation } from '@/components/ui/Invitation';
+import { Page } from '@/components/ui/Page';
+import { goBack, goHome } from '@/hooks/navigation';
+
+export function MissingScreen() {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('missing.title')} onBack={goBack}>
+      <Invitation
+        icon="map-marker-question-outline"
+        body={t('missing.body')}
+        action={t('missing.action')}
+        onPress={goHome}
+      />
+    </Page>
+  );
+}

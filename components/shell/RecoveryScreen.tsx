@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EraseButton } from '@/components/settings/EraseButton';
+import { ExportButton } from '@/components/settings/ExportButton';
+import { ImportButton } from '@/components/settings/ImportButton';
+import { Invitation } from '@/components/ui/Invitation';
+import { layout } from '@/components/ui/layout';
+import { Page } from '@/components/ui/Page';
+import { Remark } from '@/components/ui/Remark';
+import { Txt } from '@/components/ui/Txt';
+import { useSend } from '@/hooks/useStore';
+import type { FaultReason } from '@/lib/store/storage/format';
+import { exportRescue } from '@/lib/store/thunks/backup';
+import { reloadSaved } from '@/lib/store/thunks/lifecycle';
+
+export function RecoveryScreen({ reason }: { reason: FaultReason }) {
+  const { t } = useTranslation();
+  const send = useSend();
+  const [retried, setRetried] = useState(false);
+
+  async function retry() {
+    setRetried(false);
+    await send(reloadSaved());
+    setRetried(true);
+  }
+
+  return (
+    <View testID="recovery" style={layout.fill}>
+      <Page title={t('recovery.title')}>
+        <Invitation
+          icon="lifebuoy"
+          body={t(`recovery.${reason}`)}
+          action={t('common.retry')}
+          testID="recovery-retry"
+          onPress={retry}
+        />
+        <Remark centred>{retried && t('recovery.stillFailing')}</Remark>
+        <Txt ink="muted">{t('recovery.rescueHint')}</Txt>
+        <ExportButton
+          testID="recovery-rescue"
+          look="outlined"
+          label={t('recovery.rescue')}
+          exporting={exportRescue}
+        />
+        <ImportButton label={t('recovery.restore')} />
+        <EraseButton
+          label={t('recovery.startFresh')}
+          exportLabel={t('recovery.rescue')}
+          exporting={exportRescue}
+        />
+      </Page>
+    </View>
+  );
+}

@@ -1,0 +1,153 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+
+import { useCardWidth } from '@/hooks/useColumnWidth';
+import { scaleTop, type Bar } from '@/lib/domain/bars';
+import { formatYen } from '@/lib/domain/money';
+import { formatDate } from '@/lib/i18n/dates';
+import { usePalette } from '@/lib/theme/usePalette';
+
+import { gridPath, PLOT_MARGIN, SCALE_WIDTH, TimeLabel, ValueScale } from './ValueScale';
+
+type Props = {
+  bars: Bar[];
+  color: string;
+  testID: string;
+  nameOf: (key: string) => string;
+  onOpen: (key: string) => void;
+};
+
+const HEIGHT = 112;
+const FLOOR = PLOT_MARGIN.top + HEIGHT;
+const MOST_BARS_IN_VIEW = 31;
+const SCROLLING_SLOT = 14;
+// Android draws an SVG into one bitmap, which has a largest size.
+const WIDEST_PLOT = 2000;
+
+/** The date pattern to label a bar with, or null to leave it bare. */
+function tickPattern({ key }: Bar, index: number, count: number) {
+  if (key.length > 7) {
+    if (count <= 7) return 'weekday';
+    return index === 0 || ((index + 1) % 5 === 0 && index < 29) || index === count - 1
+      ? 'dayNumber'
+      : null;
+  }
+  if (count <= 12) return count <= 6 || (count - index) % 2 === 1 ? 'monthShort' : null;
+  if (key.endsWith('-01')) return 'year';
+  return key.endsWith('-07') && count <= 150 ? 'monthShort' : null;
+}
+
+function barPath(x: number, width: number, height: number): string {
+  const r = Math.min(width / 2, height, 5);
+  return `M${x} ${FLOOR}v${r - height}q0 ${-r} ${r} ${-r}h${width - 2 * r}q${r} 0 ${r} ${r}V${FLOOR}z`;
+}
+
+/** One target for the whole plot: bars are too thin to press singly, so the nearest one answers. */
+export function BarChart({ bars, color, testID, nameOf, onOpen }: Props) {
+  const { t } = useTranslation();
+  const { line, wash } = usePalette();
+  const scroller = useRef<ScrollView>(null);
+  const [pointed, setPointed] = useState<number | null>(null);
+  const touched = useRef<number | null>(null);
+
+  const inView = useCardWidth() - SCALE_WIDTH;
+  const scrolls = bars.length > MOST_BARS_IN_VIEW;
+  const width = scrolls ? Math.min(bars.length * SCROLLING_SLOT, WIDEST_PLOT) : inView;
+  const slot = width / bars.length;
+  const barWidth = Math.min(slot * 0.66, 28);
+  const peak = bars.reduce((most, bar) => (bar.yen > most.yen ? bar : most), { key: '', yen: 0 });
+  const top = scaleTop(peak.yen);
+
+  const total = bars.reduce((sum, bar) => sum + bar.yen, 0);
+  const summary = total
+    ? t('chart.summary', {
+        total: formatYen(total),
+        peak: formatYen(peak.yen),
+        when: nameOf(peak.key),
+      })
+    : t('chart.empty');
+  const shapes = bars.map(({ yen }, index) =>
+    yen
+      ? barPath(index * slot + (slot - barWidth) / 2, barWidth, Math.max((yen / top) * HEIGHT, 2))
+      : '',
+  );
+
+  const clamp = (index: number) => Math.min(Math.max(index, 0), bars.length - 1);
+  const current = clamp(pointed ?? bars.findLastIndex(({ yen }) => yen > 0));
+  const open = (index: number) => onOpen(bars[index]?.key ?? '');
+  const step = (by: number) => setPointed(clamp(current + by));
+
+  // Screen readers and keyboards step from bar to bar instead of aiming.
+  const stepping =
+    Platform.OS === 'web'
+      ? {
+          onKeyDown: ({ key }: { key: string }) =>
+            key.startsWith('Arrow') && step(key === 'ArrowLeft' ? -1 : 1),
+        }
+      : {
+          role: 'slider' as const,
+          accessibilityActions: [
+            { name: 'increment' },
+            { name: 'decrement' },
+            { name: 'activate' },
+          ],
+        };
+
+  return (
+    <View style={styles.chart}>
+      <ValueScale top={top} height={HEIGHT} />
+      <ScrollView
+        ref={scroller}
+        horizontal
+        scrollEnabled={scrolls}
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      >
+        <Pressable
+          role="button"
+          {...stepping}
+          testID={testID}
+          aria-label={`${summary} ${nameOf(bars[current]?.key ?? '')}: ${formatYen(bars[current]?.yen ?? 0)}`}
+          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+            actionName === 'activate' ? open(current) : step(actionName === 'increment' ? 1 : -1)
+          }
+          onPressIn={({ nativeEvent: { locationX } }) => {
+            touched.current = Number.isFinite(locationX)
+              ? clamp(Math.floor(locationX / slot))
+              : null;
+            if (touched.current !== null) setPointed(touched.current);
+          }}
+          onPressOut={() => touched.current !== null && setPointed(null)}
+          onPress={() => open(touched.current ?? current)}
+        >
+          <View style={[styles.plot, { width }]}>
+            <Svg width={width} height={FLOOR + 1}>
+              {pointed !== null && (
+                <Rect x={current * slot} width={slot} height={FLOOR} fill={wash} />
+              )}
+              <Path d={gridPath(width, HEIGHT)} stroke={line} />
+              <Path d={shapes.join('') || 'M0 0'} fill={color} />
+            </Svg>
+            {bars.map((bar, index) => {
+              const pattern = tickPattern(bar, index, bars.length);
+              return (
+                pattern && (
+                  <TimeLabel key={bar.key} x={(index + 0.5) * slot} plotWidth={width}>
+                    {formatDate(t, bar.key, pattern)}
+                  </TimeLabel>
+                )
+              );
+            })}
+          </View>
+        </Pressable>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row' },
+  plot: { height: FLOOR + PLOT_MARGIN.bottom, pointerEvents: 'none', overflow: 'hidden' },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, useWindowDimensions, type TextProps } from 'react-native';
+
+import { Txt, type Ink } from './Txt';
+
+type Props = Omit<TextProps, 'children'> & {
+  children: string;
+  size: number;
+  width: number;
+  ink?: Ink;
+};
+
+// Wide enough for the bold digits of every system font, in ems.
+const DIGIT = 0.66;
+const COMMA = 0.36;
+
+/** An amount on one line. It grows with the text size, but shrinks to `width` rather than be cut. */
+export function Figure({ children, size, width, ink = 'money', style, ...rest }: Props) {
+  const { fontScale } = useWindowDimensions();
+  const commas = children.split(',').length - 1;
+  const ems = (children.length - commas) * DIGIT + commas * COMMA;
+  const fontSize = Math.floor(
+    Math.min(size * Math.min(fontScale, size > 24 ? 1.3 : 2), width / ems),
+  );
+  return (
+    <Txt {...rest} ink={ink} allowFontScaling={false} style={[styles.figure, { fontSize }, style]}>
+      {children}
+    </Txt>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { fontWeight: '700', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { GAP, ROW_INSETS } from '@/lib/theme/tokens';
+
+import { Icon } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Txt, type Ink } from './Txt';
+
+type Props = Omit<TapProps, 'children'> & {
+  title: string;
+  detail?: string | null;
+  ink?: Ink;
+  leading?: ReactNode;
+  /** A chevron, unless something else or null is given. */
+  trailing?: ReactNode;
+};
+
+export function ListRow({ title, detail, ink, leading, trailing, style, ...rest }: Props) {
+  return (
+    <Tap {...rest} style={[styles.row, style]}>
+      {leading}
+      <View style={styles.words}>
+        <Txt kind="strong" ink={ink}>
+          {title}
+        </Txt>
+        {detail ? (
+          <Txt kind="detail" ink="muted">
+            {detail}
+          </Txt>
+        ) : null}
+      </View>
+      {trailing === undefined ? <Icon name="chevron-right" /> : trailing}
+    </Tap>
+  );
+}
+
+type SwitchProps = {
+  title: string;
+  detail?: string;
+  on: boolean;
+  testID: string;
+  onChange: (on: boolean) => void;
+};
+
+/** The whole row is the switch, so that the target is thumb-sized. */
+export function SwitchRow({ on, onChange, ...rest }: SwitchProps) {
+  return (
+    <ListRow
+      {...rest}
+      role="switch"
+      aria-checked={on}
+      onPress={() => onChange(!on)}
+      trailing={
+        <View aria-hidden style={styles.picture} {...(Platform.OS === 'web' && { inert: true })}>
+          <Switch value={on} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...ROW_INSETS, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: GAP },
+  words: { flex: 1, gap: 2 },
+  picture: { pointerEvents: 'none' },
+});

@@ -1,0 +1,71 @@
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { CloseRequestType } from 'react-native-actions-sheet/dist/src/types';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GAP, GUTTER, RADIUS } from '@/lib/theme/tokens';
+import { usePalette } from '@/lib/theme/usePalette';
+
+type Props = {
+  label: string;
+  /** Asks to leave without sliding away first, since the answer may be no. */
+  guarded?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+const QUICK_SPRING = { mass: 1, stiffness: 2400, damping: 85, overshootClamping: true };
+
+/** A bottom sheet that fills a transparent route, and is open for as long as that route is. */
+export function Sheet({ label, guarded = false, onClose, children }: Props) {
+  const { card, line } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const sheet = useRef<ActionSheetRef>(null);
+  // The library keeps the swipe handlers of its first render.
+  const isGuarded = useRef(guarded);
+
+  useEffect(() => {
+    isGuarded.current = guarded;
+  }, [guarded]);
+  useLayoutEffect(() => sheet.current?.show(), []);
+
+  return (
+    <ActionSheet
+      ref={sheet}
+      isModal={false}
+      gestureEnabled
+      disableElevation
+      useBottomSafeAreaPadding={false}
+      initialTranslateFactor={0.6}
+      defaultOverlayOpacity={0.45}
+      openAnimationConfig={QUICK_SPRING}
+      // Android's Back is left to the router: the library's own listener can outlive the sheet.
+      closeOnPressBack={false}
+      onRequestClose={(type) => {
+        if (isGuarded.current && type !== CloseRequestType.BACK_PRESS) onClose();
+        return !isGuarded.current;
+      }}
+      onClose={onClose}
+      backdropProps={{ accessible: false, tabIndex: -1, 'aria-hidden': true }}
+      containerStyle={{ ...styles.sheet, backgroundColor: card }}
+      indicatorStyle={{ ...styles.grip, backgroundColor: line }}
+    >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        style={[styles.content, { paddingBottom: GAP + bottom }]}
+      >
+        {children}
+      </View>
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  grip: { width: 36, height: 4, marginTop: 6, marginBottom: 0 },
+  content: { flexShrink: 1, paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,27 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { TOUCH } from '@/lib/theme/tokens';
+
+export type TapProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+
+/** Anything that can be pressed: thumb-sized, and dimmed while it is held. */
+export function Tap({ style, ...rest }: TapProps) {
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
+  pressed: { opacity: 0.55 },
+});

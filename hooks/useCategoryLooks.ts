@@ -1,0 +1,35 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { GENERIC_ICON, type IconKey } from '@/lib/domain/appearance';
+import { shownIcon, translatableId } from '@/lib/domain/categories';
+import type { Category } from '@/lib/domain/model';
+import { selectCategories, selectIsPro } from '@/lib/store/selectors';
+import { categoryColor } from '@/lib/theme/palette';
+import { usePalette } from '@/lib/theme/usePalette';
+
+import { useSelect } from './useStore';
+
+export type CategoryLook = { name: string; icon: IconKey; color: string };
+
+export function categoryName(category: Category, t: TFunction): string {
+  const builtIn = translatableId(category);
+  return builtIn ? t(`builtIn.${builtIn}`) : category.name;
+}
+
+/** How each category is shown in this language, mode and tier. */
+export function useCategoryLooks(): (id: string) => CategoryLook {
+  const { t } = useTranslation();
+  const { dark, muted } = usePalette();
+  const categories = useSelect(selectCategories);
+  const isPro = useSelect(selectIsPro);
+  return (id) => {
+    const category = categories.find((each) => each.id === id);
+    if (!category) return { name: '', icon: GENERIC_ICON, color: muted };
+    return {
+      name: categoryName(category, t),
+      icon: shownIcon(category, isPro),
+      color: categoryColor(category.colorKey, dark),
+    };
+  };
+}
