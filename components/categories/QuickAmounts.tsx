@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { layout } from '@/components/ui/layout';
+import { Section } from '@/components/ui/Section';
+import { useOneTapRecord } from '@/hooks/useOneTapRecord';
+import { useSelect } from '@/hooks/useStore';
+import { usualAmounts } from '@/lib/domain/habits';
+import { formatYen } from '@/lib/domain/money';
+import { selectLedger, selectToday } from '@/lib/store/selectors';
+
+export function QuickAmounts({ categoryId }: { categoryId: string }) {
+  const { t } = useTranslation();
+  const record = useOneTapRecord();
+  const ledger = useSelect(selectLedger);
+  const today = useSelect(selectToday);
+  // Read once, so that a tap does not reorder the chips.
+  const [amounts] = useState(() => usualAmounts(ledger, today, categoryId));
+  if (amounts.length === 0) return null;
+  return (
+    <Section title={t('insight.usual')}>
+      <View style={layout.wrap}>
+        {amounts.map((amountYen) => (
+          <Chip
+            key={amountYen}
+            testID="category-usual"
+            icon="plus"
+            label={formatYen(amountYen)}
+            onPress={() => record({ amountYen, categoryId, note: null })}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}
