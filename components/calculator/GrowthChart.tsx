@@ -1,0 +1,145 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { layout } from '@/components/ui/layout';
+import { Txt } from '@/components/ui/Txt';
+import {
+  gridPath,
+  PLOT_MARGIN,
+  SCALE_WIDTH,
+  TimeLabel,
+  ValueScale,
+} from '@/components/ui/ValueScale';
+import { useCardWidth } from '@/hooks/useColumnWidth';
+import { scaleTop } from '@/lib/domain/bars';
+import type { YearPoint } from '@/lib/domain/growth';
+import { formatYen } from '@/lib/domain/money';
+import { GUTTER } from '@/lib/theme/tokens';
+import { usePalette } from '@/lib/theme/usePalette';
+
+const HEIGHT = 140;
+const FLOOR = PLOT_MARGIN.top + HEIGHT;
+const DOT = 12;
+
+function Key({ color, label, yen }: { color: string; label: string; yen: number }) {
+  return (
+    <View style={layout.tightRow}>
+      <View style={[styles.key, { backgroundColor: color }]} />
+      <Txt kind="detail" ink="muted" style={layout.fill}>
+        {label}
+      </Txt>
+      <Txt kind="detail" maxFontSizeMultiplier={1.4} style={layout.digits}>
+        {formatYen(yen)}
+      </Txt>
+    </View>
+  );
+}
+
+/** What was put in, with the growth stacked on it. Touch or drag to read a year. */
+export function GrowthChart({ curve }: { curve: YearPoint[] }) {
+  const { t } = useTranslation();
+  const { money, muted, line, card } = usePalette();
+  const width = useCardWidth() - SCALE_WIDTH;
+  const years = curve.length - 1;
+  const [pointed, setPointed] = useState<{ year: number; of: number } | null>(null);
+  const end = curve[years];
+  const point = (pointed?.of === years && curve[pointed.year]) || end;
+  if (!point || !end) return null;
+
+  const top = scaleTop(end.totalYen);
+  const x = (year: number) => (year / years) * width;
+  const y = (yen: number) => FLOOR - (yen / top) * HEIGHT;
+  const trace = (points: YearPoint[], field: 'paidYen' | 'totalYen') =>
+    points.map((each) => `${x(each.year)} ${y(each[field])}`).join('L');
+  const tickEvery = [1, 2, 5, 10].find((step) => years / step <= 5) ?? 10;
+  const [paidFill, growthFill] = [`${muted}59`, `${money}73`];
+
+  function follow({ nativeEvent }: GestureResponderEvent) {
+    setPointed({
+      year: Math.round(Math.min(Math.max(nativeEvent.locationX / width, 0), 1) * years),
+      of: years,
+    });
+  }
+
+  return (
+    <View style={styles.card}>
+      <View accessible style={layout.ends}>
+        <Txt testID="curve-year" kind="label">
+          {point.year ? t('calculator.afterYears', { count: point.year }) : t('calculator.now')}
+        </Txt>
+        <Txt
+          testID="curve-total"
+          kind="strong"
+          ink="money"
+          maxFontSizeMultiplier={1.4}
+          style={layout.digits}
+        >
+          {formatYen(point.totalYen)}
+        </Txt>
+      </View>
+      <View style={styles.chart}>
+        <ValueScale top={top} height={HEIGHT} />
+        <View
+          accessible
+          role="img"
+          testID="calc-curve"
+          aria-label={t('calculator.curveSummary', {
+            count: years,
+            total: formatYen(end.totalYen),
+            paid: formatYen(end.paidYen),
+          })}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={follow}
+          onResponderMove={follow}
+          style={styles.touchArea}
+        >
+          <View style={[styles.plot, { width }]}>
+            <Svg width={width} height={FLOOR + 1}>
+              <Path d={gridPath(width, HEIGHT)} stroke={line} />
+              <Path d={`M0 ${FLOOR}L${trace(curve, 'paidYen')}V${FLOOR}z`} fill={paidFill} />
+              <Path
+                d={`M${trace(curve, 'totalYen')}L${trace([...curve].reverse(), 'paidYen')}z`}
+                fill={growthFill}
+              />
+              <Path d={`M${trace(curve, 'totalYen')}`} stroke={money} strokeWidth={2} fill="none" />
+            </Svg>
+            {curve
+              .filter(({ year }) => year % tickEvery === 0)
+              .map(({ year }) => (
+                <TimeLabel key={year} x={x(year)} plotWidth={width}>
+                  {year ? t('calculator.yearTick', { year }) : t('calculator.now')}
+                </TimeLabel>
+              ))}
+            <View style={[styles.rule, { left: x(point.year), backgroundColor: muted }]} />
+            <View
+              style={[
+                styles.dot,
+                {
+                  left: x(point.year) - DOT / 2,
+                  top: y(point.totalYen) - DOT / 2,
+                  backgroundColor: money,
+                  borderColor: card,
+                },
+              ]}
+            />
+          </View>
+        </View>
+      </View>
+      <Key color={growthFill} label={t('calculator.growth')} yen={point.totalYen - point.paidYen} />
+      <Key color={paidFill} label={t('calculator.putIn')} yen={point.paidYen} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: GUTTER, gap: 6 },
+  chart: { flexDirection: 'row' },
+  // Only a browser knows touchAction: it keeps a sideways drag for the chart.
+  touchArea: { userSelect: 'none', ...({ touchAction: 'pan-y' } as object) },
+  plot: { height: FLOOR + PLOT_MARGIN.bottom, pointerEvents: 'none' },
+  rule: { position: 'absolute', top: PLOT_MARGIN.top, height: HEIGHT, width: 1 },
+  dot: { position: 'absolute', width: DOT, height: DOT, borderRadius: DOT / 2, borderWidth: 2 },
+  key: { width: 10, height: 10, borderRadius: 5 },
+});
