@@ -1,0 +1,1 @@
+export { BadgeGrid as default } from '@/components/badges/BadgeGrid';

@@ -1,0 +1,1 @@
+export { CategoryList as default } from '@/components/categories/CategoryList';
