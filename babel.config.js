@@ -1,7 +1,7 @@
 module.exports = (api) => {
   api.cache.using(() => process.env.NODE_ENV);
   return {
-    presets: ['babel-preset-expo'],
+    presets: [['babel-preset-expo', { web: { lazyImports: () => true } }]],
     // Bundles only the Paper components that the app imports.
     env: { production: { plugins: ['react-native-paper/babel'] } },
   };

@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const source = ['{app,components,hooks,lib}/**/*.{ts,tsx}'];
@@ -34,7 +34,20 @@ const clockReads = [
 module.exports = defineConfig([
   { ignores: ['dist*/', '.expo/', 'bench/.build/', 'test-results/', 'expo-env.d.ts'] },
   expo,
-  { settings: { 'import/resolver': { typescript: true } } },
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+        },
+      ],
+    },
+  },
   {
     files: source,
     ignores: tests,

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
 import { GENERIC_ICON, type IconKey } from '@/lib/domain/appearance';
 import { shownIcon, translatableId } from '@/lib/domain/categories';
 import type { Category } from '@/lib/domain/model';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectCategories, selectIsPro } from '@/lib/store/selectors';
 import { categoryColor } from '@/lib/theme/palette';
 import { usePalette } from '@/lib/theme/usePalette';
@@ -19,7 +19,7 @@ export function categoryName(category: Category, t: TFunction): string {
 
 /** How each category is shown in this language, mode and tier. */
 export function useCategoryLooks(): (id: string) => CategoryLook {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { dark, muted } = usePalette();
   const categories = useSelect(selectCategories);
   const isPro = useSelect(selectIsPro);

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { monthOf, shiftDay, yearOf, type Day } from '@/lib/domain/days';
 import { formatDate } from '@/lib/i18n/dates';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectToday } from '@/lib/store/selectors';
 
 import { useSelect } from './useStore';
 
 export function useDateWords() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const today = useSelect(selectToday);
   const yesterday = shiftDay(today, -1);
 

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { monthOf } from '@/lib/domain/days';
 import { formatYen } from '@/lib/domain/money';
 import { tallyOn } from '@/lib/domain/totals';
 import { badgeWords } from '@/lib/i18n/badgeWords';
+import { useWords } from '@/lib/i18n/useWords';
 import type { Toast } from '@/lib/store/notices';
 import { selectHeirId, selectLedger, selectToday } from '@/lib/store/selectors';
 
@@ -16,7 +15,7 @@ export function useToastWords({ notice, badges }: Toast): {
   detail?: string;
   badgeLine: string;
 } {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const lookOf = useCategoryLooks();
   const dates = useDateWords();
   const ledger = useSelect(selectLedger);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -11,6 +10,7 @@ import { useSelect } from '@/hooks/useStore';
 import { badgeRule } from '@/lib/domain/badges';
 import { BADGE_KEYS, type BadgeKey } from '@/lib/domain/model';
 import { badgeWords } from '@/lib/i18n/badgeWords';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectBook } from '@/lib/store/selectors';
 import { categoryColor } from '@/lib/theme/palette';
 import { GAP } from '@/lib/theme/tokens';
@@ -19,7 +19,7 @@ import { usePalette } from '@/lib/theme/usePalette';
 import { BADGE_LOOKS } from './badgeLooks';
 
 function BadgeTile({ badge, earned }: { badge: BadgeKey; earned: boolean }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { dark, muted } = usePalette();
   const { icon, colorKey } = BADGE_LOOKS[badgeRule(badge).kind];
   const { title, rule } = badgeWords(t, badge);
@@ -51,7 +51,7 @@ function BadgeTile({ badge, earned }: { badge: BadgeKey; earned: boolean }) {
 }
 
 export function BadgeGrid() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const awards = useSelect((state) => selectBook(state).badgeAwards);
   return (
     <Page title={t('badges.title')} onBack={goBack}>

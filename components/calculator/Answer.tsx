@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Hero } from '@/components/ui/Hero';
@@ -7,6 +6,7 @@ import { Txt } from '@/components/ui/Txt';
 import type { Projection } from '@/hooks/useProjection';
 import { pointAt, TIMES_A_YEAR } from '@/lib/domain/growth';
 import { formatYen } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
 import { myriadReading } from '@/lib/i18n/yenWords';
 import { GUTTER } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
@@ -15,7 +15,7 @@ const NO_FIGURE = '—';
 
 /** Keeps one height with or without a result, so that the field being typed in never jumps. */
 export function Answer({ projection: { mode, plan, years, pace } }: { projection: Projection }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const { page } = usePalette();
   const end = plan && years ? pointAt(plan, years) : null;
   const heroYen =
@@ -39,7 +39,7 @@ export function Answer({ projection: { mode, plan, years, pace } }: { projection
         ink={heroYen ? 'money' : 'muted'}
         testID={heroYen ? 'calc-result' : undefined}
       >
-        {i18n.language === 'ja' && (
+        {language === 'ja' && (
           <Txt
             testID="calc-reading"
             kind="detail"

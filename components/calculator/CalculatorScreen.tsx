@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Page } from '@/components/ui/Page';
 import { Pills } from '@/components/ui/Pills';
@@ -9,6 +7,7 @@ import { useProjection } from '@/hooks/useProjection';
 import { useSend } from '@/hooks/useStore';
 import { AMOUNT_RULE, growthCurve } from '@/lib/domain/growth';
 import { readNumber } from '@/lib/domain/typedNumbers';
+import { useWords } from '@/lib/i18n/useWords';
 import { CALCULATOR_MODES, calculatorViewed } from '@/lib/store/sessionSlice';
 
 import { Answer } from './Answer';
@@ -22,7 +21,7 @@ import { YearTable } from './YearTable';
 const INPUTS_BY_MODE = { purchase: PurchaseInputs, pace: PaceInputs, target: TargetInputs };
 
 export function CalculatorScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const send = useSend();
   const projection = useProjection();
   const { mode, inputs, plan, years } = projection;

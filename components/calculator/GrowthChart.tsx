@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -16,6 +15,8 @@ import { useCardWidth } from '@/hooks/useColumnWidth';
 import { scaleTop } from '@/lib/domain/bars';
 import type { YearPoint } from '@/lib/domain/growth';
 import { formatYen } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
+import type { Palette } from '@/lib/theme/palette';
 import { GUTTER } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
@@ -37,10 +38,60 @@ function Key({ color, label, yen }: { color: string; label: string; yen: number 
   );
 }
 
+const heightOf = (yen: number, top: number) => FLOOR - (yen / top) * HEIGHT;
+const fillsOf = ({ muted, money }: Palette) => ({
+  paidFill: `${muted}59`,
+  growthFill: `${money}73`,
+});
+
+/** Apart from the pointer, so that a drag does not redraw it. */
+const Areas = memo(function Areas({
+  curve,
+  top,
+  width,
+}: {
+  curve: YearPoint[];
+  top: number;
+  width: number;
+}) {
+  const { t } = useWords();
+  const palette = usePalette();
+  const { money, line } = palette;
+  const { paidFill, growthFill } = fillsOf(palette);
+  const years = curve.length - 1;
+  const x = (year: number) => (year / years) * width;
+  const trace = (points: YearPoint[], field: 'paidYen' | 'totalYen') =>
+    points.map((each) => `${x(each.year)} ${heightOf(each[field], top)}`).join('L');
+  const tickEvery = [1, 2, 5, 10].find((step) => years / step <= 5) ?? 10;
+  return (
+    <>
+      {' '}
+      <Svg width={width} height={FLOOR + 1}>
+        <Path d={gridPath(width, HEIGHT)} stroke={line} />
+        <Path d={`M0 ${FLOOR}L${trace(curve, 'paidYen')}V${FLOOR}z`} fill={paidFill} />
+        <Path
+          d={`M${trace(curve, 'totalYen')}L${trace([...curve].reverse(), 'paidYen')}z`}
+          fill={growthFill}
+        />
+        <Path d={`M${trace(curve, 'totalYen')}`} stroke={money} strokeWidth={2} fill="none" />
+      </Svg>
+      {curve
+        .filter(({ year }) => year % tickEvery === 0)
+        .map(({ year }) => (
+          <TimeLabel key={year} x={x(year)} plotWidth={width}>
+            {year ? t('calculator.yearTick', { year }) : t('calculator.now')}
+          </TimeLabel>
+        ))}
+    </>
+  );
+});
+
 /** What was put in, with the growth stacked on it. Touch or drag to read a year. */
 export function GrowthChart({ curve }: { curve: YearPoint[] }) {
-  const { t } = useTranslation();
-  const { money, muted, line, card } = usePalette();
+  const { t } = useWords();
+  const palette = usePalette();
+  const { money, muted, card } = palette;
+  const { paidFill, growthFill } = fillsOf(palette);
   const width = useCardWidth() - SCALE_WIDTH;
   const years = curve.length - 1;
   const [pointed, setPointed] = useState<{ year: number; of: number } | null>(null);
@@ -49,12 +100,7 @@ export function GrowthChart({ curve }: { curve: YearPoint[] }) {
   if (!point || !end) return null;
 
   const top = scaleTop(end.totalYen);
-  const x = (year: number) => (year / years) * width;
-  const y = (yen: number) => FLOOR - (yen / top) * HEIGHT;
-  const trace = (points: YearPoint[], field: 'paidYen' | 'totalYen') =>
-    points.map((each) => `${x(each.year)} ${y(each[field])}`).join('L');
-  const tickEvery = [1, 2, 5, 10].find((step) => years / step <= 5) ?? 10;
-  const [paidFill, growthFill] = [`${muted}59`, `${money}73`];
+  const left = (point.year / years) * width;
 
   function follow({ nativeEvent }: GestureResponderEvent) {
     setPointed({
@@ -93,32 +139,17 @@ export function GrowthChart({ curve }: { curve: YearPoint[] }) {
           onStartShouldSetResponder={() => true}
           onResponderGrant={follow}
           onResponderMove={follow}
-          style={styles.touchArea}
+          style={layout.dragsSideways}
         >
           <View style={[styles.plot, { width }]}>
-            <Svg width={width} height={FLOOR + 1}>
-              <Path d={gridPath(width, HEIGHT)} stroke={line} />
-              <Path d={`M0 ${FLOOR}L${trace(curve, 'paidYen')}V${FLOOR}z`} fill={paidFill} />
-              <Path
-                d={`M${trace(curve, 'totalYen')}L${trace([...curve].reverse(), 'paidYen')}z`}
-                fill={growthFill}
-              />
-              <Path d={`M${trace(curve, 'totalYen')}`} stroke={money} strokeWidth={2} fill="none" />
-            </Svg>
-            {curve
-              .filter(({ year }) => year % tickEvery === 0)
-              .map(({ year }) => (
-                <TimeLabel key={year} x={x(year)} plotWidth={width}>
-                  {year ? t('calculator.yearTick', { year }) : t('calculator.now')}
-                </TimeLabel>
-              ))}
-            <View style={[styles.rule, { left: x(point.year), backgroundColor: muted }]} />
+            <Areas curve={curve} top={top} width={width} />
+            <View style={[styles.rule, { left, backgroundColor: muted }]} />
             <View
               style={[
                 styles.dot,
                 {
-                  left: x(point.year) - DOT / 2,
-                  top: y(point.totalYen) - DOT / 2,
+                  left: left - DOT / 2,
+                  top: heightOf(point.totalYen, top) - DOT / 2,
                   backgroundColor: money,
                   borderColor: card,
                 },
@@ -136,8 +167,6 @@ export function GrowthChart({ curve }: { curve: YearPoint[] }) {
 const styles = StyleSheet.create({
   card: { padding: GUTTER, gap: 6 },
   chart: { flexDirection: 'row' },
-  // Only a browser knows touchAction: it keeps a sideways drag for the chart.
-  touchArea: { userSelect: 'none', ...({ touchAction: 'pan-y' } as object) },
   plot: { height: FLOOR + PLOT_MARGIN.bottom, pointerEvents: 'none' },
   rule: { position: 'absolute', top: PLOT_MARGIN.top, height: HEIGHT, width: 1 },
   dot: { position: 'absolute', width: DOT, height: DOT, borderRadius: DOT / 2, borderWidth: 2 },

@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/ui/Field';
 import { INPUT_RULES, type CalculatorInput } from '@/hooks/useCalculatorInputs';
 import { numberMessage } from '@/lib/i18n/numberMessage';
+import { useWords } from '@/lib/i18n/useWords';
 
 type Props = Pick<ComponentProps<typeof Field>, 'trailing' | 'children' | 'placeholder'> & {
   input: CalculatorInput;
@@ -11,7 +11,7 @@ type Props = Pick<ComponentProps<typeof Field>, 'trailing' | 'children' | 'place
 };
 
 export function NumberField({ input: { name, text, read, type }, optional, ...rest }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const rule = INPUT_RULES[name];
   const fault = optional && read.fault === 'empty' ? undefined : read.fault;
   return (

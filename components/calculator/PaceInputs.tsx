@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CategoryFilter } from '@/components/categories/CategoryFilter';
@@ -12,6 +11,7 @@ import type { Projection } from '@/hooks/useProjection';
 import { useSend } from '@/hooks/useStore';
 import { formatYen } from '@/lib/domain/money';
 import { PACE_NEEDS } from '@/lib/domain/pace';
+import { useWords } from '@/lib/i18n/useWords';
 import { calculatorViewed } from '@/lib/store/sessionSlice';
 import { ROW_INSETS } from '@/lib/theme/tokens';
 
@@ -20,7 +20,7 @@ export function PaceInputs({
 }: {
   projection: Projection;
 }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const send = useSend();
   const { monthlyYen, count, days } = pace;
   const missing = [

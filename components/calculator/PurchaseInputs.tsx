@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -9,6 +8,7 @@ import { useCardWidth } from '@/hooks/useColumnWidth';
 import type { Projection } from '@/hooks/useProjection';
 import { FREQUENCIES, planFor, pointAt } from '@/lib/domain/growth';
 import { formatYen } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
 import { RADIUS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
@@ -19,7 +19,7 @@ export function PurchaseInputs({
 }: {
   projection: Projection;
 }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { control, wash } = usePalette();
   const width = useCardWidth() / 2 - 10;
   const amount = inputs.amount.read.value;

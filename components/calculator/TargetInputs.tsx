@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowsCard } from '@/components/ui/Card';
@@ -14,6 +13,7 @@ import { monthsToReach, planFor, TIMES_A_YEAR, YEARS_RULE } from '@/lib/domain/g
 import { formatYen } from '@/lib/domain/money';
 import { asSkips, typicalSkip } from '@/lib/domain/pace';
 import { formatDate } from '@/lib/i18n/dates';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectLedger, selectToday } from '@/lib/store/selectors';
 import { ROW_INSETS } from '@/lib/theme/tokens';
 
@@ -21,7 +21,7 @@ import { NumberField } from './NumberField';
 
 /** Counted in the user's most frequent skip or, with no records yet, in the calculator's own amount. */
 function InSkips({ monthlyYen, exampleYen }: { monthlyYen: number; exampleYen?: number }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const lookOf = useCategoryLooks();
   const typical = typicalSkip(useSelect(selectLedger));
   const yen = typical?.yen ?? exampleYen;
@@ -46,7 +46,7 @@ function Arrival({
   monthlyYen: number;
   rate: number;
 }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const today = useSelect(selectToday);
   const months = monthsToReach(targetYen, planFor(monthlyYen, 'monthly', rate));
   const monthly = formatYen(monthlyYen);
@@ -65,7 +65,7 @@ function Arrival({
 }
 
 export function TargetInputs({ projection }: { projection: Projection }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { inputs, choose, goals, goal, targetYen, plan, pace, rate } = projection;
   const { read } = inputs.monthly;
   const monthlyYen = read.fault === 'empty' ? pace.monthlyYen : read.value;

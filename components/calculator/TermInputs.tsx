@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RowsCard } from '@/components/ui/Card';
@@ -9,6 +8,7 @@ import type { CalculatorInput } from '@/hooks/useCalculatorInputs';
 import { useSelect, useSend } from '@/hooks/useStore';
 import { DEFAULT_YEARS, YEARS_RULE } from '@/lib/domain/growth';
 import { readNumber } from '@/lib/domain/typedNumbers';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectSettings } from '@/lib/store/selectors';
 import { changeSettings } from '@/lib/store/thunks/settings';
 
@@ -18,7 +18,7 @@ const RATE_PRESETS = [0, 1, 3, 5, 7];
 const YEAR_PRESETS = [5, 10, 20, 30, 50];
 
 export function TermInputs({ rate, years }: { rate: CalculatorInput; years: CalculatorInput }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const send = useSend();
   const defaultRate = useSelect((state) => selectSettings(state).calcDefaultRate);
   const calcDefaultRate = rate.read.value;

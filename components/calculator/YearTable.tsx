@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -10,12 +9,13 @@ import { Txt } from '@/components/ui/Txt';
 import { useCardWidth } from '@/hooks/useColumnWidth';
 import type { YearPoint } from '@/lib/domain/growth';
 import { formatYen } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
 import { GUTTER } from '@/lib/theme/tokens';
 
 const YEAR_COLUMN = 36;
 
 function Rows({ points }: { points: YearPoint[] }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const width = (useCardWidth() - YEAR_COLUMN) / 2;
   return (
     <View role="list" style={styles.table}>
@@ -59,7 +59,7 @@ function Rows({ points }: { points: YearPoint[] }) {
 }
 
 export function YearTable({ points }: { points: YearPoint[] }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [open, setOpen] = useState(false);
   return (
     <Card>

@@ -1,6 +1,5 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MissingScreen } from '@/components/shell/MissingScreen';
@@ -17,6 +16,7 @@ import { useCategoryLooks } from '@/hooks/useCategoryLooks';
 import { useSelect } from '@/hooks/useStore';
 import { formatYen, groupDigits } from '@/lib/domain/money';
 import { summariseAll, tallyIn } from '@/lib/domain/totals';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectHeirId, selectLedger } from '@/lib/store/selectors';
 
 import { CategoryProjection } from './CategoryProjection';
@@ -24,7 +24,7 @@ import { CategoryTrend } from './CategoryTrend';
 import { QuickAmounts } from './QuickAmounts';
 
 export function CategoryDetail({ id }: { id: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { name, icon, color } = useCategoryLooks()(id);
   const heirId = useSelect((state) => selectHeirId(state, id));
   const { yen, count } = tallyIn(summariseAll(useSelect(selectLedger)), { categoryId: id });

@@ -1,10 +1,10 @@
-import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipStrip } from '@/components/ui/ChipStrip';
 import { useSelect } from '@/hooks/useStore';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectCategories } from '@/lib/store/selectors';
 
 import { CategoryChoices } from './CategoryChoices';
@@ -21,13 +21,11 @@ const LEAD_IN = 56;
 
 /** All categories or one, hidden ones included. A choice made from another screen is scrolled to. */
 export function CategoryFilter({ name, chosenId, inset, onChoose }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const categories = useSelect(selectCategories);
   const strip = useRef<ScrollView>(null);
-  const lefts = useRef(new Map<string | null, number>());
-  const reveal = () =>
-    strip.current?.scrollTo({ x: Math.max((lefts.current.get(chosenId) ?? 0) - LEAD_IN, 0) });
-  useEffect(reveal, [chosenId]);
+  const reveal = ({ x }: { x: number }) =>
+    strip.current?.scrollTo({ x: Math.max(x - LEAD_IN, 0), animated: false });
 
   return (
     <ChipStrip ref={strip} inset={inset}>
@@ -42,11 +40,7 @@ export function CategoryFilter({ name, chosenId, inset, onChoose }: Props) {
         categories={categories}
         chosenId={chosenId}
         onChoose={onChoose}
-        onChipLayout={(id) =>
-          ({ nativeEvent }) => {
-            lefts.current.set(id, nativeEvent.layout.x);
-            if (id === chosenId) reveal();
-          }}
+        onReveal={reveal}
       />
     </ChipStrip>
   );

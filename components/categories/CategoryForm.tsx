@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -21,6 +20,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { GENERIC_ICON } from '@/lib/domain/appearance';
 import { isLastVisible, leastUsedColor, shownIcon } from '@/lib/domain/categories';
 import { TEXT_LIMITS } from '@/lib/domain/text';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectCategories, selectIsPro } from '@/lib/store/selectors';
 import { addCategory, editCategory } from '@/lib/store/thunks/categories';
 import { categoryColor } from '@/lib/theme/palette';
@@ -31,7 +31,7 @@ import { MergeQuestion } from './MergeQuestion';
 
 /** Edits the category with this id, or adds one. */
 export function CategoryForm({ id }: { id?: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { dark } = usePalette();
   const categories = useSelect(selectCategories);
   const isPro = useSelect(selectIsPro);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -12,6 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { Txt } from '@/components/ui/Txt';
 import { goBack, openCategoryForm } from '@/hooks/navigation';
 import { useSelect, useSend } from '@/hooks/useStore';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectCategories, selectVisibleCategories } from '@/lib/store/selectors';
 import { moveCategory } from '@/lib/store/thunks/categories';
 import { orToast } from '@/lib/store/thunks/commit';
@@ -19,7 +19,7 @@ import { orToast } from '@/lib/store/thunks/commit';
 import { CategoryRow, MovableCategoryRow } from './CategoryRow';
 
 export function CategoryList() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const send = useSend();
   const scroller = useAnimatedRef<ScrollView>();
   const visible = useSelect(selectVisibleCategories);

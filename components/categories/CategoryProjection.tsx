@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -8,11 +6,12 @@ import { useSelect, useSend } from '@/hooks/useStore';
 import { DEFAULT_YEARS, planFor, pointAt } from '@/lib/domain/growth';
 import { formatYen } from '@/lib/domain/money';
 import { paceOn } from '@/lib/domain/pace';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectLedger, selectSettings, selectToday } from '@/lib/store/selectors';
 import { calculatorViewed } from '@/lib/store/sessionSlice';
 
 export function CategoryProjection({ categoryId }: { categoryId: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const send = useSend();
   const rate = useSelect((state) => selectSettings(state).calcDefaultRate);
   const { monthlyYen } = paceOn(useSelect(selectLedger), useSelect(selectToday), categoryId);

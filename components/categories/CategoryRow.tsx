@@ -1,5 +1,4 @@
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
@@ -12,13 +11,14 @@ import { useCategoryLooks } from '@/hooks/useCategoryLooks';
 import { useSelect } from '@/hooks/useStore';
 import { formatYen } from '@/lib/domain/money';
 import { summariseAll, tallyIn } from '@/lib/domain/totals';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectLedger } from '@/lib/store/selectors';
 
 export function CategoryRow({
   id,
   ...rest
 }: { id: string } & Partial<ComponentProps<typeof ListRow>>) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { name, icon, color } = useCategoryLooks()(id);
   const { yen, count } = tallyIn(summariseAll(useSelect(selectLedger)), { categoryId: id });
   return (
@@ -42,7 +42,7 @@ type Props = {
 };
 
 export function MovableCategoryRow({ id, withArrows, isFirst, isLast, onMove }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { name } = useCategoryLooks()(id);
   const moves = [
     { name: 'up', by: -1, label: t('categories.moveUp'), disabled: isFirst },

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
@@ -10,10 +8,11 @@ import { useSelect } from '@/hooks/useStore';
 import { twelveMonthBars } from '@/lib/domain/bars';
 import { monthAgainstLast } from '@/lib/domain/insight';
 import { formatYen } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectLedger, selectToday } from '@/lib/store/selectors';
 
 export function CategoryTrend({ categoryId, color }: { categoryId: string; color: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDateWords();
   const openHistory = useOpenHistory();
   const ledger = useSelect(selectLedger);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconDisc } from '@/components/ui/Icon';
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Txt } from '@/components/ui/Txt';
 import { openPaywall } from '@/hooks/navigation';
 import { ICON_GROUPS, type IconGroup, type IconKey } from '@/lib/domain/appearance';
+import { useWords } from '@/lib/i18n/useWords';
 import { TOUCH } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
@@ -17,7 +17,7 @@ type Props = { chosen: IconKey; color: string; locked: boolean; onChoose: (key: 
 const GROUPS = Object.keys(ICON_GROUPS) as IconGroup[];
 
 export function IconPicker({ chosen, color, locked, onChoose }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { card } = usePalette();
   const [open, setOpen] = useState(false);
   return (

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -24,12 +23,13 @@ import {
 import { formatYen } from '@/lib/domain/money';
 import { firstRecordDay } from '@/lib/domain/totals';
 import { formatDate } from '@/lib/i18n/dates';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectLedger, selectToday, selectWeekStart } from '@/lib/store/selectors';
 
 import { ShareRows } from './ShareRows';
 
 export function InsightScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDateWords();
   const lookOf = useCategoryLooks();
   const ledger = useSelect(selectLedger);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { layout } from '@/components/ui/layout';
@@ -12,6 +11,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { preselectedCategoryId } from '@/lib/domain/categories';
 import { formatYen } from '@/lib/domain/money';
 import { summariseAll, tallyIn } from '@/lib/domain/totals';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectCategories, selectLedger } from '@/lib/store/selectors';
 import { mergeCategory } from '@/lib/store/thunks/categories';
 
@@ -20,7 +20,7 @@ import { CategoryChoices } from './CategoryChoices';
 type Props = { id: string; name: string; onCancel: () => void; onMerged: () => void };
 
 export function MergeQuestion({ id, name, onCancel, onMerged }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const lookOf = useCategoryLooks();
   const { busy, problem, submit } = useSubmit();
   const ledger = useSelect(selectLedger);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -9,10 +8,11 @@ import { useOneTapRecord } from '@/hooks/useOneTapRecord';
 import { useSelect } from '@/hooks/useStore';
 import { usualAmounts } from '@/lib/domain/habits';
 import { formatYen } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectLedger, selectToday } from '@/lib/store/selectors';
 
 export function QuickAmounts({ categoryId }: { categoryId: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const record = useOneTapRecord();
   const ledger = useSelect(selectLedger);
   const today = useSelect(selectToday);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RowsCard } from '@/components/ui/Card';
@@ -10,12 +9,13 @@ import { Txt } from '@/components/ui/Txt';
 import { useCategoryLooks } from '@/hooks/useCategoryLooks';
 import type { CategoryShare } from '@/lib/domain/insight';
 import { formatYen } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
 import { ROW_INSETS } from '@/lib/theme/tokens';
 
 type Props = { shares: CategoryShare[]; list: string; onOpen: (categoryId: string) => void };
 
 export function ShareRows({ shares, list, onOpen }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const lookOf = useCategoryLooks();
   return (
     <RowsCard>

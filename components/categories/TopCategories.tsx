@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/ui/Section';
 import { openCategory } from '@/hooks/navigation';
 import { useUnhurriedLedger } from '@/hooks/useSkipList';
 import { ALL_DAYS } from '@/lib/domain/days';
 import { rankCategories } from '@/lib/domain/insight';
+import { useWords } from '@/lib/i18n/useWords';
 
 import { ShareRows } from './ShareRows';
 
 export function TopCategories() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { shares } = rankCategories(useUnhurriedLedger(), ALL_DAYS);
   return (
     <Section

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChipFace } from '@/components/ui/Chip';
@@ -8,13 +7,14 @@ import { Txt } from '@/components/ui/Txt';
 import { useSelect } from '@/hooks/useStore';
 import { ALL_DAYS, type Day } from '@/lib/domain/days';
 import { formatDate } from '@/lib/i18n/dates';
+import { useWords } from '@/lib/i18n/useWords';
 import { DayPicker } from '@/lib/platform/DayPicker';
 import { selectToday } from '@/lib/store/selectors';
 
 type Props = { deadline: Day | null; onChange: (deadline: Day | null) => void };
 
 export function DeadlineField({ deadline, onChange }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const today = useSelect(selectToday);
   const shown = deadline ? formatDate(t, deadline, 'dayYear') : t('goals.noDeadline');
   return (

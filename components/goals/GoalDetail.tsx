@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MissingScreen } from '@/components/shell/MissingScreen';
@@ -9,6 +8,7 @@ import { Invitation } from '@/components/ui/Invitation';
 import { layout } from '@/components/ui/layout';
 import { goBack, openGoalForm, openRecord, openShare } from '@/hooks/navigation';
 import { useSelect, useSend } from '@/hooks/useStore';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectGoal } from '@/lib/store/selectors';
 import { orToast } from '@/lib/store/thunks/commit';
 import { setGoalArchived } from '@/lib/store/thunks/goals';
@@ -16,7 +16,7 @@ import { setGoalArchived } from '@/lib/store/thunks/goals';
 import { GoalStanding } from './GoalSummary';
 
 export function GoalDetail({ id }: { id: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const send = useSend();
   const goal = useSelect((state) => selectGoal(state, id));
   if (!goal) return <MissingScreen />;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RowsCard } from '@/components/ui/Card';
 import { DiscardQuestion } from '@/components/ui/DiscardQuestion';
@@ -18,6 +17,7 @@ import { groupDigits } from '@/lib/domain/money';
 import { nameFault, TEXT_LIMITS } from '@/lib/domain/text';
 import { readNumber } from '@/lib/domain/typedNumbers';
 import { numberMessage } from '@/lib/i18n/numberMessage';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectGoals } from '@/lib/store/selectors';
 import { saveGoal } from '@/lib/store/thunks/goals';
 
@@ -27,7 +27,7 @@ const SUGGESTED_EMOJI = ['🎯', '✈️', '🏠', '🎁', '💻'];
 
 /** Edits the goal with this id, or adds one. */
 export function GoalForm({ id }: { id?: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const goals = useSelect(selectGoals);
   const stored = goals.find((goal) => goal.id === id);
   const [opened] = useState(() => ({

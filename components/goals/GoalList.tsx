@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { FloatingButton } from '@/components/ui/FloatingButton';
@@ -8,12 +7,13 @@ import { Page } from '@/components/ui/Page';
 import { openGoalForm } from '@/hooks/navigation';
 import { useSelect } from '@/hooks/useStore';
 import type { Goal } from '@/lib/domain/model';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectGoals } from '@/lib/store/selectors';
 
 import { GoalSummary } from './GoalSummary';
 
 export function GoalList() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const goals = useSelect(selectGoals);
   const [showsArchived, setShowsArchived] = useState(false);
   const withStatus = (status: Goal['status']) => goals.filter((goal) => goal.status === status);

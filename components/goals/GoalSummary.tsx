@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -12,12 +11,13 @@ import { progressOf } from '@/lib/domain/goals';
 import type { Goal } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
 import { formatDate } from '@/lib/i18n/dates';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectLedger } from '@/lib/store/selectors';
 import { GUTTER } from '@/lib/theme/tokens';
 
 /** Test ids are `<name>-percent` and `<name>-status`. */
 export function GoalStanding({ goal, name }: { goal: Goal; name: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { savedYen, leftYen, percent } = progressOf(goal, useSelect(selectLedger));
   const facts = [
     goal.deadline && t('goals.due', { day: formatDate(t, goal.deadline, 'dayYear') }),

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryFilter } from '@/components/categories/CategoryFilter';
@@ -15,6 +14,7 @@ import { useSelect, useSend } from '@/hooks/useStore';
 import { ALL_DAYS, monthOf, type DayRange } from '@/lib/domain/days';
 import { formatYen } from '@/lib/domain/money';
 import { rangeOf, summariseRange, tallyIn } from '@/lib/domain/totals';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectCategory, selectLedger } from '@/lib/store/selectors';
 import { historyFiltered } from '@/lib/store/sessionSlice';
 import { TOUCH } from '@/lib/theme/tokens';
@@ -22,7 +22,7 @@ import { TOUCH } from '@/lib/theme/tokens';
 import { MonthCapsule } from './MonthCapsule';
 
 function RangeTotal({ range, categoryId }: { range: DayRange; categoryId: string | null }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { yen, count } = tallyIn(summariseRange(useSelect(selectLedger), range), { categoryId });
   return (
     <View accessible style={layout.tightRow}>
@@ -43,7 +43,7 @@ function RangeTotal({ range, categoryId }: { range: DayRange; categoryId: string
 }
 
 export function HistoryScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const send = useSend();
   const dates = useDateWords();
   const lookOf = useCategoryLooks();

@@ -1,6 +1,7 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { Card } from '@/components/ui/Card';
 import { Tap } from '@/components/ui/Tap';
@@ -9,25 +10,32 @@ import { useSelect } from '@/hooks/useStore';
 import { monthsInUse } from '@/lib/domain/bars';
 import type { Month } from '@/lib/domain/days';
 import { formatDate } from '@/lib/i18n/dates';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectLedger, selectToday } from '@/lib/store/selectors';
 import { TOUCH } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
 type Props = { chosen: Month | null; onChoose: (month: Month | null) => void };
 
+const selectMonthChoices = createSelector([selectLedger, selectToday], (ledger, today) => [
+  null,
+  ...monthsInUse(ledger, today, 2).reverse(),
+]);
+
 const LARGEST_TEXT = 1.5;
 
 export function MonthCapsule({ chosen, onChoose }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { control } = usePalette();
   const list = useRef<FlatList<Month | null>>(null);
   const width = 96 * Math.min(Math.max(useWindowDimensions().fontScale, 1), LARGEST_TEXT);
-  const months = [
-    null,
-    ...monthsInUse(useSelect(selectLedger), useSelect(selectToday), 2).reverse(),
-  ];
+  const months = useSelect(selectMonthChoices, shallowEqual);
   const offset = Math.max(months.indexOf(chosen) - 1, 0) * width;
-  useEffect(() => list.current?.scrollToOffset({ offset }), [offset]);
+  const revealed = useRef(0);
+  useEffect(() => {
+    if (offset !== revealed.current) list.current?.scrollToOffset({ offset });
+    revealed.current = offset;
+  }, [offset]);
 
   return (
     <Card style={styles.capsule}>

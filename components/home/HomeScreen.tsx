@@ -1,5 +1,4 @@
 import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TopCategories } from '@/components/categories/TopCategories';
 import { TopGoal } from '@/components/goals/TopGoal';
@@ -9,6 +8,7 @@ import { Invitation } from '@/components/ui/Invitation';
 import { Page } from '@/components/ui/Page';
 import { openBlankRecord } from '@/hooks/navigation';
 import { useSelect } from '@/hooks/useStore';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectRecordCount } from '@/lib/store/selectors';
 
 import { RepeatChips } from './RepeatChips';
@@ -17,7 +17,7 @@ import { StreakCard } from './StreakCard';
 import { Totals } from './Totals';
 
 export function HomeScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const hasRecords = useSelect((state) => selectRecordCount(state) > 0);
   // Totals and the ways to record are drawn first, and the rest straight after.
   const showsDetail = useDeferredValue(hasRecords, false) && hasRecords;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Figure } from '@/components/ui/Figure';
@@ -13,13 +12,14 @@ import { useOneTapRecord } from '@/hooks/useOneTapRecord';
 import { useRepeats } from '@/hooks/useRepeats';
 import { repeatKey } from '@/lib/domain/habits';
 import { formatYen } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
 import { RADIUS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
 const CHIP_SPACE = 8;
 
 export function RepeatChips() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { card, line } = usePalette();
   const lookOf = useCategoryLooks();
   const repeats = useRepeats();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
@@ -9,11 +8,12 @@ import { useOpenHistory } from '@/hooks/useOpenHistory';
 import { useUnhurriedLedger } from '@/hooks/useSkipList';
 import { useSelect } from '@/hooks/useStore';
 import { CHART_PERIODS, periodBars, type ChartPeriod } from '@/lib/domain/bars';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectToday } from '@/lib/store/selectors';
 import { usePalette } from '@/lib/theme/usePalette';
 
 export function SavingsChart() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { money } = usePalette();
   const dates = useDateWords();
   const openHistory = useOpenHistory();

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -9,6 +8,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { useSelect } from '@/hooks/useStore';
 import { BADGE_KEYS } from '@/lib/domain/model';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectBook, selectStreak } from '@/lib/store/selectors';
 import { categoryColor } from '@/lib/theme/palette';
 import { ROW_INSETS } from '@/lib/theme/tokens';
@@ -36,7 +36,7 @@ function Count({
 }
 
 export function StreakCard() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { dark, muted } = usePalette();
   const { current, best } = useSelect(selectStreak);
   const earned = useSelect((state) => selectBook(state).badgeAwards.length);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Hero } from '@/components/ui/Hero';
@@ -6,12 +5,13 @@ import { layout } from '@/components/ui/layout';
 import { SplitFigures } from '@/components/ui/SplitFigures';
 import { useSelect } from '@/hooks/useStore';
 import { formatYen } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectTotals } from '@/lib/store/selectors';
 
 const PERIODS = ['today', 'week', 'month'] as const;
 
 export function Totals() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const totals = useSelect(selectTotals);
   return (
     <View style={layout.stack}>

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -11,6 +10,7 @@ import { Txt } from '@/components/ui/Txt';
 import { goBack } from '@/hooks/navigation';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useSelect } from '@/hooks/useStore';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectIsPro } from '@/lib/store/selectors';
 
 const BENEFITS = [
@@ -21,7 +21,7 @@ const BENEFITS = [
 ] as const;
 
 export function Paywall() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isPro = useSelect(selectIsPro);
   const {
     kind,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Figure } from '@/components/ui/Figure';
@@ -6,10 +5,11 @@ import { IconTap } from '@/components/ui/IconTap';
 import { goBack } from '@/hooks/navigation';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { formatYen } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
 import { TOUCH } from '@/lib/theme/tokens';
 
 export function AmountHeader({ yen, onPress }: { yen: number; onPress: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const width = useColumnWidth() - 2 * TOUCH;
   return (
     <View style={styles.header}>

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 
 import { Chip, ChipFace } from '@/components/ui/Chip';
 import { ChipStrip } from '@/components/ui/ChipStrip';
@@ -6,6 +6,7 @@ import { useDateWords } from '@/hooks/useDateWords';
 import type { RecordDraft } from '@/hooks/useRecordDraft';
 import { useSelect } from '@/hooks/useStore';
 import { dayOf, shiftDay, type Day, type WallTime } from '@/lib/domain/days';
+import { useWords } from '@/lib/i18n/useWords';
 import { DayPicker } from '@/lib/platform/DayPicker';
 import { selectGoal, selectGoals, selectToday } from '@/lib/store/selectors';
 
@@ -24,7 +25,7 @@ type Props = {
 
 const EARLIEST_OFFERED = '2000-01-01';
 
-export function DetailsRow({
+export const DetailsRow = memo(function DetailsRow({
   chosenDay,
   storedAt,
   goalId,
@@ -33,7 +34,7 @@ export function DetailsRow({
   onChange,
   onPanel,
 }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDateWords();
   const today = useSelect(selectToday);
   const goal = useSelect((state) => selectGoal(state, goalId));
@@ -81,4 +82,4 @@ export function DetailsRow({
       )}
     </ChipStrip>
   );
-}
+});

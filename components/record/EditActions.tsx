@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipStrip } from '@/components/ui/ChipStrip';
 import { refOf } from '@/lib/domain/ledger';
 import type { Skip } from '@/lib/domain/model';
+import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 
 type Props = { skip: Skip; onRepeat: () => void; onDelete: () => void };
 
 export function EditActions({ skip, onRepeat, onDelete }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { danger } = usePalette();
   return (
     <ChipStrip centred>

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 
@@ -6,6 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { layout } from '@/components/ui/layout';
 import { Txt } from '@/components/ui/Txt';
 import { useSelect } from '@/hooks/useStore';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectGoals } from '@/lib/store/selectors';
 
 type Props = {
@@ -15,7 +15,7 @@ type Props = {
 };
 
 export function GoalPanel({ chosenId, keptId, onChoose }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const goals = useSelect(selectGoals).filter(
     ({ id, status }) => status !== 'archived' || id === keptId,
   );

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -10,6 +9,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { GENERIC_ICON } from '@/lib/domain/appearance';
 import { leastUsedColor } from '@/lib/domain/categories';
 import { TEXT_LIMITS } from '@/lib/domain/text';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectCategories } from '@/lib/store/selectors';
 import { addCategory } from '@/lib/store/thunks/categories';
 import { ROW_INSETS } from '@/lib/theme/tokens';
@@ -17,7 +17,7 @@ import { ROW_INSETS } from '@/lib/theme/tokens';
 type Props = { onAdded: (id: string) => void; onCancel: () => void };
 
 export function NewCategoryPanel({ onAdded, onCancel }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { busy, problem, submit, clearProblem } = useSubmit();
   const colorKey = useSelect((state) => leastUsedColor(selectCategories(state)));
   const [name, setName] = useState('');

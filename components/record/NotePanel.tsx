@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
 import { IconTap } from '@/components/ui/IconTap';
 import { TEXT_LIMITS } from '@/lib/domain/text';
+import { useWords } from '@/lib/i18n/useWords';
 import { ROW_INSETS } from '@/lib/theme/tokens';
 
 type Props = { note: string; onChange: (changes: { note: string }) => void; onDone: () => void };
 
 export function NotePanel({ note, onChange, onDone }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View style={styles.flush}>
       <Field

@@ -1,18 +1,19 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import type { PadKey } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
 import { tick } from '@/lib/platform/haptics';
 import { TOUCH } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
 const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '00', '0'] as const;
 
-export function NumberPad({ onKey }: { onKey: (key: PadKey) => void }) {
-  const { t } = useTranslation();
+export const NumberPad = memo(function NumberPad({ onKey }: { onKey: (key: PadKey) => void }) {
+  const { t } = useWords();
   const { wash, text } = usePalette();
   const height = Math.round(Math.min(Math.max(useWindowDimensions().height * 0.068, TOUCH), 58));
 
@@ -48,7 +49,7 @@ export function NumberPad({ onKey }: { onKey: (key: PadKey) => void }) {
       </Tap>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pad: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingTop: 4 },

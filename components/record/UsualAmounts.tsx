@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -7,14 +7,15 @@ import { Txt } from '@/components/ui/Txt';
 import { useSelect } from '@/hooks/useStore';
 import { usualAmounts } from '@/lib/domain/habits';
 import { formatYen } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectLedger, selectToday } from '@/lib/store/selectors';
 import { TOUCH } from '@/lib/theme/tokens';
 
 type Props = { categoryId: string; onChange: (changes: { amountYen: number }) => void };
 
 /** Keeps its height with or without amounts, so that changing category moves nothing. */
-export function UsualAmounts({ categoryId, onChange }: Props) {
-  const { t } = useTranslation();
+export const UsualAmounts = memo(function UsualAmounts({ categoryId, onChange }: Props) {
+  const { t } = useWords();
   const amounts = usualAmounts(useSelect(selectLedger), useSelect(selectToday), categoryId);
   if (amounts.length === 0) {
     return (
@@ -40,6 +41,6 @@ export function UsualAmounts({ categoryId, onChange }: Props) {
       ))}
     </ChipStrip>
   );
-}
+});
 
 const styles = StyleSheet.create({ prompt: { height: TOUCH, justifyContent: 'center' } });

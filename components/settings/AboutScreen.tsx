@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowsCard } from '@/components/ui/Card';
@@ -8,9 +7,10 @@ import { layout } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
 import { Txt } from '@/components/ui/Txt';
 import { goBack } from '@/hooks/navigation';
+import { useWords } from '@/lib/i18n/useWords';
 
 export function AboutScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Page title={t('settings.about')} onBack={goBack}>
       <View style={layout.centre}>

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { Txt } from '@/components/ui/Txt';
 import { goBack } from '@/hooks/navigation';
 import { useSelect } from '@/hooks/useStore';
 import { formatDate } from '@/lib/i18n/dates';
+import { useWords } from '@/lib/i18n/useWords';
 import { exportBackup } from '@/lib/store/thunks/backup';
 
 import { EraseButton } from './EraseButton';
@@ -13,7 +12,7 @@ import { ExportButton } from './ExportButton';
 import { ImportButton } from './ImportButton';
 
 export function BackupScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const last = useSelect((state) => state.saved.install.lastExportAt);
   return (
     <Page title={t('backup.title')} onBack={goBack}>

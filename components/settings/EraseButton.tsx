@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Question } from '@/components/ui/Question';
 import { Remark } from '@/components/ui/Remark';
 import { useSubmit } from '@/hooks/useSubmit';
+import { useWords } from '@/lib/i18n/useWords';
 import { eraseEverything } from '@/lib/store/thunks/backup';
 import type { Change } from '@/lib/store/thunks/commit';
 
@@ -17,7 +17,7 @@ function EraseQuestion({
   exporting,
   onClose,
 }: Omit<Props, 'label'> & { onClose: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { busy, problem, submit } = useSubmit();
   return (
     <Question

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -14,11 +13,12 @@ import type { Book } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
 import { summariseAll } from '@/lib/domain/totals';
 import { refusalWords } from '@/lib/i18n/refusalWords';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectBook } from '@/lib/store/selectors';
 import { importBackup, pickBackup } from '@/lib/store/thunks/backup';
 
 function Contents({ label, book, testID }: { label: string; book: Book | null; testID: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const all = book && summariseAll(book.ledger);
   return (
     <View accessible>
@@ -39,7 +39,7 @@ function Contents({ label, book, testID }: { label: string; book: Book | null; t
 }
 
 function ReplaceQuestion({ book, onClose }: { book: Book; onClose: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { busy, problem, submit } = useSubmit();
   const current = useSelect((state) =>
     state.session.phase === 'ready' ? selectBook(state) : null,
@@ -65,7 +65,7 @@ function ReplaceQuestion({ book, onClose }: { book: Book; onClose: () => void })
 }
 
 export function ImportButton({ label }: { label: string }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const send = useSend();
   const [reading, setReading] = useState<BackupReading | 'running' | null>(null);
   const { book, refusal } =

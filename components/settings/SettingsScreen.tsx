@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowsCard } from '@/components/ui/Card';
@@ -12,11 +11,12 @@ import { Txt } from '@/components/ui/Txt';
 import { openPaywall } from '@/hooks/navigation';
 import { useSelect, useSend } from '@/hooks/useStore';
 import { WEEK_STARTS } from '@/lib/domain/days';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectIsPro, selectSettings } from '@/lib/store/selectors';
 import { changeSettings } from '@/lib/store/thunks/settings';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const send = useSend();
   const isPro = useSelect(selectIsPro);
   const { themeColor, themeTone, weekStart, diagnosticsEnabled } = useSelect(selectSettings);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowsCard } from '@/components/ui/Card';
@@ -11,11 +10,12 @@ import { Txt } from '@/components/ui/Txt';
 import { goBack, openPaywall } from '@/hooks/navigation';
 import { useSelect, useSend } from '@/hooks/useStore';
 import { TONES } from '@/lib/domain/appearance';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectIsPro, selectSettings } from '@/lib/store/selectors';
 import { changeSettings } from '@/lib/store/thunks/settings';
 
 export function ThemeScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const send = useSend();
   const isPro = useSelect(selectIsPro);
   const { themeColor, themeTone } = useSelect(selectSettings);

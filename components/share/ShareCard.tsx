@@ -1,6 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 
 import { Icon, IconDisc } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { layout } from '@/components/ui/layout';
 import { ProgressTrack } from '@/components/ui/ProgressTrack';
 import { useSelect } from '@/hooks/useStore';
 import { maskYen } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectStreak } from '@/lib/store/selectors';
 import { cardGradient } from '@/lib/theme/palette';
 import { TYPE } from '@/lib/theme/tokens';
@@ -19,7 +19,7 @@ type Props = { words: CardWords; hidesAmounts: boolean; hidesTotal: boolean; ref
 const WHITE = '#FFFFFF';
 
 export function ShareCard({ words, hidesAmounts, hidesTotal, ref }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const streak = useSelect(selectStreak).current;
 
   // Every line passes through here, so no yen figure can escape the mask. A picture does not follow the text size.

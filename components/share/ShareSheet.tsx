@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 
@@ -13,6 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Txt } from '@/components/ui/Txt';
 import { goBack } from '@/hooks/navigation';
 import { useSubmit } from '@/hooks/useSubmit';
+import { useWords } from '@/lib/i18n/useWords';
 import { HardwareKeys } from '@/lib/platform/HardwareKeys';
 import { shareCard } from '@/lib/store/thunks/share';
 import { RADIUS, TOUCH } from '@/lib/theme/tokens';
@@ -21,7 +21,7 @@ import { ShareCard } from './ShareCard';
 import { useCardWords, type ShareParams } from './useCardWords';
 
 export function ShareSheet({ params }: { params: ShareParams }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const words = useCardWords(params);
   const card = useRef<View>(null);
   const { busy, problem, submit } = useSubmit();

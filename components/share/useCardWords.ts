@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { BADGE_LOOKS } from '@/components/badges/badgeLooks';
 import type { IconName } from '@/components/ui/Icon';
 import { useCategoryLooks } from '@/hooks/useCategoryLooks';
@@ -13,6 +11,7 @@ import { formatYen } from '@/lib/domain/money';
 import { summariseAll, tallyOn } from '@/lib/domain/totals';
 import { badgeWords } from '@/lib/i18n/badgeWords';
 import { formatDate } from '@/lib/i18n/dates';
+import { useWords } from '@/lib/i18n/useWords';
 import { selectBook } from '@/lib/store/selectors';
 
 export type ShareParams = Partial<Record<'id' | 'month' | 'badge' | 'goal', string>>;
@@ -33,7 +32,7 @@ export function useCardWords({
   badge,
   goal: goalId,
 }: ShareParams): CardWords | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const lookOf = useCategoryLooks();
   const { ledger, categories, goals, badgeAwards } = useSelect(selectBook);
 

@@ -3,13 +3,13 @@ import { DefaultTheme, ThemeProvider as NavigationTheme } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import { ThemeProvider as PaperTheme } from 'react-native-paper';
 
 import { useSelect } from '@/hooks/useStore';
 import { DEFAULT_THEME } from '@/lib/domain/appearance';
 import { languageFor, translatorFor } from '@/lib/i18n/translator';
+import { TranslatorContext } from '@/lib/i18n/useWords';
 import { dressPage } from '@/lib/platform/page';
 import { selectIsPro, selectSettings } from '@/lib/store/selectors';
 import type { RootState } from '@/lib/store/types';
@@ -39,7 +39,7 @@ export function Appearance({ children }: { children: ReactNode }) {
   useEffect(() => hideSplash(), []);
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <TranslatorContext value={i18n}>
       <PaletteContext value={palette}>
         <PaperTheme theme={paperThemeFor(palette)}>
           <NavigationTheme
@@ -50,7 +50,7 @@ export function Appearance({ children }: { children: ReactNode }) {
           </NavigationTheme>
         </PaperTheme>
       </PaletteContext>
-    </I18nextProvider>
+    </TranslatorContext>
   );
 }
 

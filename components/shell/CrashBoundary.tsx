@@ -1,15 +1,15 @@
 import { Component, useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ExportButton } from '@/components/settings/ExportButton';
 import { Invitation } from '@/components/ui/Invitation';
 import { Page } from '@/components/ui/Page';
 import { useSend } from '@/hooks/useStore';
+import { useWords } from '@/lib/i18n/useWords';
 import { exportRescue } from '@/lib/store/thunks/backup';
 import { track } from '@/lib/store/thunks/track';
 
 function CrashScreen({ onRetry }: { onRetry: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const send = useSend();
   useEffect(() => send(track('crash', { during: 'render' })), [send]);
   return (

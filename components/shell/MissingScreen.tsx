@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Invitation } from '@/components/ui/Invitation';
 import { Page } from '@/components/ui/Page';
 import { goBack, goHome } from '@/hooks/navigation';
+import { useWords } from '@/lib/i18n/useWords';
 
 export function MissingScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Page title={t('missing.title')} onBack={goBack}>
       <Invitation

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EraseButton } from '@/components/settings/EraseButton';
@@ -11,12 +10,13 @@ import { Page } from '@/components/ui/Page';
 import { Remark } from '@/components/ui/Remark';
 import { Txt } from '@/components/ui/Txt';
 import { useSend } from '@/hooks/useStore';
+import { useWords } from '@/lib/i18n/useWords';
 import type { FaultReason } from '@/lib/store/storage/format';
 import { exportRescue } from '@/lib/store/thunks/backup';
 import { reloadSaved } from '@/lib/store/thunks/lifecycle';
 
 export function RecoveryScreen({ reason }: { reason: FaultReason }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const send = useSend();
   const [retried, setRetried] = useState(false);
 

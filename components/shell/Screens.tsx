@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useLifecycle } from '@/hooks/useLifecycle';
 
 import { ToastHost } from './ToastHost';
+import { WarmUp } from './WarmUp';
 
 const SHEET = {
   presentation: 'transparentModal',
@@ -22,6 +23,7 @@ export function Screens() {
         <Stack.Screen name="share" options={SHEET} />
       </Stack>
       <ToastHost />
+      <WarmUp />
     </GestureHandlerRootView>
   );
 }

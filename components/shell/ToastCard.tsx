@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -10,6 +9,7 @@ import { Txt } from '@/components/ui/Txt';
 import { openShare } from '@/hooks/navigation';
 import { useSend } from '@/hooks/useStore';
 import { useToastWords } from '@/hooks/useToastWords';
+import { useWords } from '@/lib/i18n/useWords';
 import { announce, isScreenReaderOn } from '@/lib/platform/screenReader';
 import { canUndo, type Toast } from '@/lib/store/notices';
 import { toastDismissed } from '@/lib/store/sessionSlice';
@@ -38,7 +38,7 @@ function ToastAction({
 }
 
 function ToastFace({ toast, onHold }: { toast: Toast; onHold: (held: boolean) => void }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { text, page } = usePalette();
   const send = useSend();
   const { title, detail, badgeLine } = useToastWords(toast);

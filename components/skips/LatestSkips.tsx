@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Section } from '@/components/ui/Section';
 import { useOpenHistory } from '@/hooks/useOpenHistory';
 import { useSkipList } from '@/hooks/useSkipList';
+import { useWords } from '@/lib/i18n/useWords';
 
 import { LockedBanner } from './LockedBanner';
 import { SkipItem } from './SkipItem';
@@ -18,7 +18,7 @@ export function LatestSkips({
   list: string;
   categoryId?: string | null;
 }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const openHistory = useOpenHistory();
   const { rows, heldBack } = useSkipList(SHOWN, { categoryId });
   return (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconDisc } from '@/components/ui/Icon';
@@ -14,6 +13,7 @@ import { dayOf, type Day } from '@/lib/domain/days';
 import { refOf } from '@/lib/domain/ledger';
 import type { ListedSkip } from '@/lib/domain/listing';
 import { formatYen } from '@/lib/domain/money';
+import { useWords } from '@/lib/i18n/useWords';
 import { orToast } from '@/lib/store/thunks/commit';
 import { deleteSkip } from '@/lib/store/thunks/skips';
 import { RADIUS } from '@/lib/theme/tokens';
@@ -39,14 +39,14 @@ type Props = ListedSkip & {
 
 /** One record, with its share of the day's card, so that a virtual list can mount rows singly. */
 export function SkipItem({ skip, dayYen, endsDay, list, swipes }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { card, line } = usePalette();
   const send = useSend();
   const { name, icon, color } = useCategoryLooks()(skip.categoryId);
   const time = skip.occurredAt.slice(11, 16);
   const remove = () => send(orToast(deleteSkip(refOf(skip))));
 
-  const row = (isSwiping?: () => boolean) => (
+  const row = (
     <ListRow
       testID={`${list}-row`}
       title={skip.note ?? name}
@@ -59,7 +59,7 @@ export function SkipItem({ skip, dayYen, endsDay, list, swipes }: Props) {
       }
       accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
       onAccessibilityAction={remove}
-      onPress={() => isSwiping?.() || openSkip(skip)}
+      onPress={() => openSkip(skip)}
     />
   );
 
@@ -76,7 +76,7 @@ export function SkipItem({ skip, dayYen, endsDay, list, swipes }: Props) {
           { backgroundColor: card, borderColor: line },
         ]}
       >
-        {swipes ? <SwipeAway onSwiped={remove}>{row}</SwipeAway> : row()}
+        {swipes ? <SwipeAway onSwiped={remove}>{row}</SwipeAway> : row}
       </View>
     </View>
   );

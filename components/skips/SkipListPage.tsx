@@ -20,11 +20,16 @@ type Props = Scope & {
   onBack?: () => void;
 };
 
+// A screenful is drawn at once, and the rest follows as the list asks for it.
+const FIRST_ROWS = 9;
 const BATCH = 100;
 
 /** A page of records of any length: rows are read in batches, and only those near the view are mounted. */
 export function SkipListPage({ list, range, categoryId, goalId, header, empty, ...frame }: Props) {
-  const [limit, setLimit] = useState(BATCH);
+  const query = [range?.from, range?.to, categoryId, goalId].join();
+  const [read, setRead] = useState({ query, limit: FIRST_ROWS });
+  if (read.query !== query) setRead({ query, limit: FIRST_ROWS });
+  const { limit } = read;
   const { rows, heldBack } = useSkipList(limit, { categoryId, goalId }, range);
   return (
     <PageFrame {...frame}>
@@ -35,11 +40,11 @@ export function SkipListPage({ list, range, categoryId, goalId, header, empty, .
           data={rows}
           keyExtractor={({ skip }) => skip.id}
           renderItem={({ item }) => <SkipItem {...item} list={list} swipes />}
-          initialNumToRender={8}
-          maxToRenderPerBatch={6}
-          windowSize={5}
+          initialNumToRender={FIRST_ROWS}
+          maxToRenderPerBatch={4}
+          windowSize={3}
           onEndReachedThreshold={3}
-          onEndReached={() => setLimit(Math.max(limit, rows.length + BATCH))}
+          onEndReached={() => setRead({ query, limit: rows.length + BATCH })}
           ListHeaderComponent={
             <View style={styles.header}>
               {heading}

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { usePalette } from '@/lib/theme/usePalette';
 
@@ -45,7 +44,7 @@ export function ActionButton({
       style={[styles.button, surfaces[look], style]}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden size={18} color={palette[ink]} />
+        <ActivityIndicator aria-hidden size="small" color={palette[ink]} />
       ) : (
         icon && <Icon name={icon} size={20} color={palette[ink]} />
       )}

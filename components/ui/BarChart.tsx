@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
@@ -7,6 +6,7 @@ import { useCardWidth } from '@/hooks/useColumnWidth';
 import { scaleTop, type Bar } from '@/lib/domain/bars';
 import { formatYen } from '@/lib/domain/money';
 import { formatDate } from '@/lib/i18n/dates';
+import { useWords } from '@/lib/i18n/useWords';
 import { usePalette } from '@/lib/theme/usePalette';
 
 import { gridPath, PLOT_MARGIN, SCALE_WIDTH, TimeLabel, ValueScale } from './ValueScale';
@@ -46,7 +46,7 @@ function barPath(x: number, width: number, height: number): string {
 
 /** One target for the whole plot: bars are too thin to press singly, so the nearest one answers. */
 export function BarChart({ bars, color, testID, nameOf, onOpen }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { line, wash } = usePalette();
   const scroller = useRef<ScrollView>(null);
   const [pointed, setPointed] = useState<number | null>(null);

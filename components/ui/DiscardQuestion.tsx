@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import type { DiscardGuard } from '@/hooks/useDiscardGuard';
+import { useWords } from '@/lib/i18n/useWords';
 
 import { Question } from './Question';
 
 export function DiscardQuestion({ guard }: { guard: DiscardGuard }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   if (!guard.asking) return null;
   return (
     <Question

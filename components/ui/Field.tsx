@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { visibleLength } from '@/lib/domain/text';
 import { TOUCH, TYPE } from '@/lib/theme/tokens';
@@ -88,5 +88,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     outlineWidth: 0,
     outlineStyle: 'solid',
+    // Keeps a browser from scrolling a focused field under a pinned answer.
+    ...Platform.select<object>({ web: { scrollMarginTop: 200 } }),
   },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWords } from '@/lib/i18n/useWords';
 import { GAP, GUTTER } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
@@ -19,7 +19,7 @@ type Props = {
 
 /** Cancel and Save, with room above them for the reason a save failed. */
 export function Footer({ saveId, busy, onSave, onCancel, children }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { line } = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (

@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -11,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWords } from '@/lib/i18n/useWords';
 import { FAB_CLEARANCE, FLOATING_SHADOW, GUTTER, TOUCH } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
@@ -41,7 +41,7 @@ export function PageFrame({
   floating,
   children,
 }: FrameProps & { children: (heading: ReactElement, scroller: ScrollerProps) => ReactNode }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { page, card } = usePalette();
   const insets = useSafeAreaInsets();
   const [{ onScroll, fadingOut, fadingIn }] = useState(() => {

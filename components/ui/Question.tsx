@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
+import { useWords } from '@/lib/i18n/useWords';
 import { FLOATING_SHADOW, GAP, GUTTER } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
@@ -39,7 +39,7 @@ export function Question({
   children,
   outcome,
 }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { scrim } = usePalette();
   return (
     <Modal

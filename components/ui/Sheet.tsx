@@ -15,7 +15,7 @@ type Props = {
   children: ReactNode;
 };
 
-const QUICK_SPRING = { mass: 1, stiffness: 2400, damping: 85, overshootClamping: true };
+const QUICK_SPRING = { mass: 1, stiffness: 3600, damping: 84, overshootClamping: true };
 
 /** A bottom sheet that fills a transparent route, and is open for as long as that route is. */
 export function Sheet({ label, guarded = false, onClose, children }: Props) {

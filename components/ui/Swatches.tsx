@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COLOR_KEYS, type ColorKey } from '@/lib/domain/appearance';
+import { useWords } from '@/lib/i18n/useWords';
 import { categoryColor } from '@/lib/theme/palette';
 import { usePalette } from '@/lib/theme/usePalette';
 
@@ -13,7 +13,7 @@ import { Txt } from './Txt';
 type Props = { chosen: ColorKey; onChoose: (key: ColorKey) => void };
 
 export function Swatches({ chosen, onChoose }: Props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { dark, card } = usePalette();
   return (
     <View style={layout.inset}>

@@ -1,47 +1,57 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useState, type ReactNode } from 'react';
+import { Animated, PanResponder, Platform, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/lib/theme/usePalette';
 
 import { Icon } from './Icon';
+import { layout } from './layout';
 
-type Props = {
-  onSwiped: () => void;
-  /** A browser ends a drag with a click, which the row must not take for a tap. */
-  children: (isSwiping: () => boolean) => ReactNode;
-};
+type Props = { onSwiped: () => void; children: ReactNode };
 
+const START_DISTANCE = 10;
 const TRIGGER_DISTANCE = 96;
 
-/** Swiping left far enough, then letting go, acts at once. */
+/**
+ * Swiping left far enough, then letting go, acts at once.
+ * It uses the built-in responder: a gesture handler on each row doubles the time a list takes to open.
+ */
 export function SwipeAway({ onSwiped, children }: Props) {
   const { danger, page, card } = usePalette();
-  const offset = useSharedValue(0);
-  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const revealed = useAnimatedStyle(() => ({ opacity: offset.get() < 0 ? 1 : 0 }));
+  const [offset] = useState(() => new Animated.Value(0));
+  const [swiping, setSwiping] = useState(false);
 
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX(-12)
-    .failOffsetY([-12, 12])
-    .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
-    .onEnd(({ translationX }, finished) => {
-      if (finished && translationX < -TRIGGER_DISTANCE) onSwiped();
-      offset.set(withTiming(0));
-    });
+  const slideBack = () =>
+    Animated.timing(offset, {
+      toValue: 0,
+      duration: 150,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start(() => setSwiping(false));
+
+  const { panHandlers } = PanResponder.create({
+    onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
+      dx < -START_DISTANCE && Math.abs(dx) > 2 * Math.abs(dy),
+    onPanResponderTerminationRequest: () => false,
+    onPanResponderGrant: () => setSwiping(true),
+    onPanResponderMove: (_, { dx }) => offset.setValue(Math.min(dx, 0)),
+    onPanResponderTerminate: slideBack,
+    onPanResponderRelease: (_, { dx }) => {
+      if (dx < -TRIGGER_DISTANCE) onSwiped();
+      slideBack();
+    },
+  });
 
   return (
-    <View>
-      <Animated.View style={[styles.behind, { backgroundColor: danger }, revealed]}>
-        <Icon name="trash-can-outline" color={page} />
+    <View {...panHandlers} style={layout.dragsSideways}>
+      {swiping && (
+        <View style={[styles.behind, { backgroundColor: danger }]}>
+          <Icon name="trash-can-outline" color={page} />
+        </View>
+      )}
+      <Animated.View style={{ backgroundColor: card, transform: [{ translateX: offset }] }}>
+        {children}
       </Animated.View>
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[{ backgroundColor: card }, sliding]}>
-          {children(() => offset.get() < 0)}
-        </Animated.View>
-      </GestureDetector>
+      {/* A browser ends a drag with a click, which the row must not take for a tap. */}
+      {swiping && <View style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

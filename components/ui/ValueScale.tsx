@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useWords } from '@/lib/i18n/useWords';
 import { compactYen } from '@/lib/i18n/yenWords';
 
 import { Txt } from './Txt';
@@ -16,12 +16,12 @@ export const gridPath = (width: number, height: number): string =>
   LEVELS.map((level) => `M0 ${PLOT_MARGIN.top + height * (1 - level)}h${width}`).join('');
 
 export function ValueScale({ top, height }: { top: number; height: number }) {
-  const { i18n } = useTranslation();
+  const { language } = useWords();
   return (
     <View aria-hidden style={[styles.scale, { height: height + 2 * PLOT_MARGIN.top }]}>
       {LEVELS.map((level) => (
         <Txt key={level} kind="tiny" ink="muted" allowFontScaling={false} style={styles.level}>
-          {compactYen(top * level, i18n.language)}
+          {compactYen(top * level, language)}
         </Txt>
       ))}
     </View>

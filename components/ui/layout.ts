@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { GAP, ROW_INSETS } from '@/lib/theme/tokens';
 
@@ -20,5 +20,10 @@ export const layout = StyleSheet.create({
   stack: { gap: 8 },
   centre: { alignItems: 'center', gap: 2 },
   inset: { ...ROW_INSETS, gap: 4 },
+  /** Leaves a browser only the vertical scroll, and stops a drag from selecting text. */
+  dragsSideways: Platform.select<object>({
+    web: { touchAction: 'pan-y', userSelect: 'none' },
+    default: {},
+  }),
   digits: { fontVariant: ['tabular-nums'] },
 });

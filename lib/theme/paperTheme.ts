@@ -1,14 +1,16 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Importing the MD3 themes by name would bundle the whole of Paper.
+import { DefaultTheme } from 'react-native-paper';
 
 import type { Palette } from './palette';
 import { RADIUS } from './tokens';
 
 /** Every Material role is mapped: one left out would show Paper's lavender. */
-export function paperThemeFor(palette: Palette): MD3Theme {
+export function paperThemeFor(palette: Palette): typeof DefaultTheme {
   const { page, card, line, wash, text, muted, accent, control, onControl, danger, scrim } =
     palette;
   return {
-    ...(palette.dark ? MD3DarkTheme : MD3LightTheme),
+    ...DefaultTheme,
+    dark: palette.dark,
     roundness: RADIUS / 4,
     colors: {
       primary: accent,

@@ -5,6 +5,7 @@ import { ledgerOf } from '../ledger';
 import { LIMITS, type Book, type Skip } from '../model';
 import { bookDetailsSchema, skipSchema } from '../schema';
 import { foldName } from '../text';
+
 import { BACKUP_VERSION, type BackupList, type Refusal } from './format';
 
 type Details = Omit<Book, 'ledger'>;

@@ -1,6 +1,7 @@
 import type { Instant } from '../days';
 import { allSkips } from '../ledger';
 import type { Book } from '../model';
+
 import { BACKUP_VERSION } from './format';
 
 /** `extras` are keys that import ignores. */

@@ -3,6 +3,7 @@ import type { Skip } from '@/lib/domain/model';
 import type { KeyValueStore } from '@/lib/platform/keyValueStore';
 
 import { oneAtATime } from '../oneAtATime';
+
 import { decodeRows } from './decode';
 import {
   encodeHead,

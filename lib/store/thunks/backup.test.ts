@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { refusalWords } from '@/lib/i18n/refusalWords';
 import { translatorFor } from '@/lib/i18n/translator';

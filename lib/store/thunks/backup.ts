@@ -12,6 +12,7 @@ import { selectBook } from '../selectors';
 import { toastShown } from '../sessionSlice';
 import { salvage } from '../storage/salvage';
 import type { Thunk } from '../types';
+
 import { commit, type Change } from './commit';
 import { openSaved } from './lifecycle';
 import { track } from './track';

@@ -5,6 +5,7 @@ import { builtInNames } from '@/lib/i18n/builtInNames';
 import { bookEvents } from '../bookSlice';
 import { selectBook, selectCategories, selectCategory } from '../selectors';
 import type { RootState } from '../types';
+
 import { commit, type Change } from './commit';
 
 export const checkCategory = (state: RootState, category: { id?: string; name: string }) =>

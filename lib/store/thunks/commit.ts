@@ -7,6 +7,7 @@ import { phaseChanged, toastShown } from '../sessionSlice';
 import { StorageFault, type Saved } from '../storage/format';
 import { ChangedElsewhere } from '../storage/vault';
 import type { RootState, Thunk } from '../types';
+
 import { readClock, reloadSaved } from './lifecycle';
 import { track } from './track';
 

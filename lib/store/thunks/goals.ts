@@ -4,6 +4,7 @@ import { goalSchema } from '@/lib/domain/schema';
 
 import { bookEvents } from '../bookSlice';
 import { selectGoal, selectGoals } from '../selectors';
+
 import { commit, type Change } from './commit';
 
 /** Edits the goal with this id, or adds one. */

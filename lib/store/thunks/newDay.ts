@@ -2,6 +2,7 @@ import { settle } from '@/lib/domain/book';
 
 import { bookEvents } from '../bookSlice';
 import { selectBook } from '../selectors';
+
 import { commit, type Change } from './commit';
 
 /** A record dated ahead joins the streak when its day comes, and may earn a badge then. */

@@ -10,6 +10,7 @@ import {
 
 import { installChanged } from '../installSlice';
 import type { RootState, Thunk } from '../types';
+
 import { commit, type Change } from './commit';
 import { track } from './track';
 

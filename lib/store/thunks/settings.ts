@@ -4,6 +4,7 @@ import { settingsSchema } from '@/lib/domain/schema';
 import { bookEvents } from '../bookSlice';
 import type { Notice } from '../notices';
 import { selectSettings } from '../selectors';
+
 import { commit, orToast, type Change } from './commit';
 
 export const changeSettings = (changes: Partial<Settings>, notice?: Notice): Change =>

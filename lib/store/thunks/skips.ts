@@ -17,6 +17,7 @@ import {
   selectLedger,
 } from '../selectors';
 import type { RootState } from '../types';
+
 import { commit, type Change } from './commit';
 import { track } from './track';
 

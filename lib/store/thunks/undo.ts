@@ -6,6 +6,7 @@ import type { Notice } from '../notices';
 import { selectHeirId, selectLedger } from '../selectors';
 import { toastDismissed } from '../sessionSlice';
 import type { RootState } from '../types';
+
 import { checkCategory } from './categories';
 import { commit, orToast, type Change } from './commit';
 import { admit } from './skips';
