@@ -1,8 +1,11 @@
+// Metro runs everything that a library's index re-exports. Babel can put each off until its first use.
+const LAZY_LIBRARIES = { disableImportExportTransform: false, lazyImports: () => true };
+
 module.exports = (api) => {
-  api.cache.using(() => process.env.NODE_ENV);
+  const isLibrary = api.caller((caller) => Boolean(caller?.isNodeModule));
   return {
-    presets: [['babel-preset-expo', { web: { lazyImports: () => true } }]],
+    presets: [['babel-preset-expo', { web: isLibrary ? LAZY_LIBRARIES : {} }]],
     // Bundles only the Paper components that the app imports.
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    plugins: api.env('production') ? ['react-native-paper/babel'] : [],
   };
 };

@@ -2,10 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, so launch pays only for Home. On the web, imports are left
-// to Babel, which can also put off what a library's index re-exports.
-config.transformer.getTransformOptions = async (_, { platform }) => ({
-  transform: { experimentalImportSupport: platform !== 'web', inlineRequires: true },
+// A module runs when it is first used, so launch pays only for Home.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
 // Metro keeps unused exports, and zod's messages in every language are 300 kB that nobody sees.

@@ -6,6 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import { ThemeProvider as PaperTheme } from 'react-native-paper';
 
+import { IconFont } from '@/components/ui/Icon';
 import { useSelect } from '@/hooks/useStore';
 import { DEFAULT_THEME } from '@/lib/domain/appearance';
 import { languageFor, translatorFor } from '@/lib/i18n/translator';
@@ -46,7 +47,9 @@ export function Appearance({ children }: { children: ReactNode }) {
             value={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background } }}
           >
             <StatusBar style={dark ? 'light' : 'dark'} />
-            <View style={styles.column}>{children}</View>
+            <View style={styles.column}>
+              <IconFont>{children}</IconFont>
+            </View>
           </NavigationTheme>
         </PaperTheme>
       </PaletteContext>

@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { WarmUp } from '@/components/record/WarmUp';
 import { useLifecycle } from '@/hooks/useLifecycle';
 
 import { ToastHost } from './ToastHost';
-import { WarmUp } from './WarmUp';
 
 const SHEET = {
   presentation: 'transparentModal',

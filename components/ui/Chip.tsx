@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { themedStyles } from '@/lib/theme/themedStyles';
 import { RADIUS, TOUCH } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
@@ -17,15 +18,10 @@ type FaceProps = {
 
 /** The drawn pill alone, for a control that brings its own touch handling. */
 export function ChipFace({ label, icon, iconColor, chosen, snug }: FaceProps) {
-  const { control, onControl, card, line } = usePalette();
+  const { onControl } = usePalette();
+  const fills = useFills();
   return (
-    <View
-      style={[
-        styles.face,
-        snug && styles.snug,
-        { backgroundColor: chosen ? control : card, borderColor: chosen ? control : line },
-      ]}
-    >
+    <View style={[styles.face, snug && styles.snug, chosen ? fills.chosen : fills.resting]}>
       {icon && <Icon name={icon} size={18} color={chosen ? onControl : iconColor} />}
       <Txt
         kind="label"
@@ -80,3 +76,8 @@ const styles = StyleSheet.create({
   snug: { paddingHorizontal: 4 },
   label: { flexShrink: 1 },
 });
+
+const useFills = themedStyles(({ control, card, line }) => ({
+  chosen: { backgroundColor: control, borderColor: control },
+  resting: { backgroundColor: card, borderColor: line },
+}));

@@ -1,19 +1,10 @@
 import { monthOf, type Month } from './days';
+import { memoByIdentity } from './memoByIdentity';
 import type { Ledger, Skip } from './model';
 
 export type SkipRef = { id: string; month: Month };
 
 export const refOf = (skip: Skip): SkipRef => ({ id: skip.id, month: monthOf(skip.occurredAt) });
-
-/** Caches by identity, which is safe because ledgers and their months never change in place. */
-export function memoByIdentity<Key extends object, Value>(compute: (key: Key) => Value) {
-  const cache = new WeakMap<Key, Value>();
-  return (key: Key): Value => {
-    const value = cache.get(key) ?? compute(key);
-    cache.set(key, value);
-    return value;
-  };
-}
 
 export const monthsOldestFirst = memoByIdentity((ledger: Ledger) =>
   Object.entries(ledger).sort(([a], [b]) => (a < b ? -1 : 1)),

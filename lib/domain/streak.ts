@@ -1,5 +1,6 @@
 import { ALL_DAYS, daysApart, firstDayOf, monthOf, type Day } from './days';
-import { memoByIdentity, monthsOldestFirst } from './ledger';
+import { monthsOldestFirst } from './ledger';
+import { memoByIdentity } from './memoByIdentity';
 import type { Ledger, Skip } from './model';
 import { summariseMonth } from './totals';
 

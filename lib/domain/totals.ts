@@ -8,7 +8,8 @@ import {
   type DayRange,
   type WeekStart,
 } from './days';
-import { memoByIdentity, monthsOldestFirst } from './ledger';
+import { monthsOldestFirst } from './ledger';
+import { memoByIdentity } from './memoByIdentity';
 import type { Ledger, Skip } from './model';
 
 export type Tally = { yen: number; count: number };
