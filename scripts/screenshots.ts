@@ -6,7 +6,7 @@ import { TODAY } from '@/test/samples';
 import { lived, STOPS, visit } from '@/test/tour';
 
 import { launchOptions } from './chromium.mjs';
-import { serve } from './serve.mjs';
+import { serve } from '@/test/serve';
 
 const wanted = process.argv.slice(2).map((word) => new RegExp(word));
 

@@ -5,3 +5,46 @@ fc.configureGlobal({ seed: 20270106 });
 // Hermes lacks these, so code that leans on them should fail here too.
 delete Intl.Segmenter;
 delete Array.prototype.toSorted;
+
+// Native modules that the preset does not stand in for. `phone.ts` sets them up for each launch.
+jest.mock('@react-native-async-storage/async-storage', () => ({ __esModule: true, default: {} }));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+
+// The router's test kit swaps in Reanimated's simple mock, which lacks what the sheet and the sortable list use.
+jest.mock('react-native-reanimated/mock', () => {
+  const mock = jest.requireActual('react-native-reanimated/mock');
+  const { useState } = jest.requireActual('react');
+  const makeMutable = (value) => ({
+    value,
+    get() {
+      return this.value;
+    },
+    set(next) {
+      this.value = next;
+    },
+    modify() {},
+    addListener() {},
+    removeListener() {},
+  });
+  return {
+    ...mock,
+    makeMutable,
+    useSharedValue: (value) => useState(() => makeMutable(value))[0],
+    isSharedValue: (value) => typeof value?.modify === 'function',
+    isWorkletFunction: () => false,
+    useFrameCallback: () => ({ setActive() {} }),
+    useScrollViewOffset: () => makeMutable(0),
+    LayoutAnimationConfig: ({ children }) => children,
+  };
+});
