@@ -15,6 +15,13 @@ const UNTRANSPILED = [
 const project = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   testMatch,
+  // As in the bundles, components go through the React Compiler.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   setupFilesAfterEnv: ['<rootDir>/test/phoneSetup.ts'],

@@ -10,7 +10,7 @@ import { usePalette } from '@/lib/theme/usePalette';
 
 import { useSelect } from './useStore';
 
-export type CategoryLook = { name: string; icon: IconKey; color: string };
+type CategoryLook = { name: string; icon: IconKey; color: string };
 
 export function categoryName(category: Category, t: TFunction): string {
   const builtIn = translatableId(category);

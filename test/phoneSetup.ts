@@ -11,6 +11,16 @@ jest.mock('@react-native-async-storage/async-storage', () => ({ __esModule: true
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-haptics', () => ({
@@ -41,6 +51,7 @@ jest.mock('react-native-reanimated/mock', () => {
     ...mock,
     makeMutable,
     useSharedValue: (value) => useState(() => makeMutable(value))[0],
+    useAnimatedRef: () => useState({ current: null })[0],
     isSharedValue: (value) => typeof value?.modify === 'function',
     isWorkletFunction: () => false,
     useFrameCallback: () => ({ setActive() {} }),

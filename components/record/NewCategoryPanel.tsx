@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Field } from '@/components/ui/Field';
@@ -12,7 +12,6 @@ import { TEXT_LIMITS } from '@/lib/domain/text';
 import { useWords } from '@/lib/i18n/useWords';
 import { selectCategories } from '@/lib/store/selectors';
 import { addCategory } from '@/lib/store/thunks/categories';
-import { ROW_INSETS } from '@/lib/theme/tokens';
 
 type Props = { onAdded: (id: string) => void; onCancel: () => void };
 
@@ -25,24 +24,23 @@ export function NewCategoryPanel({ onAdded, onCancel }: Props) {
 
   return (
     <>
-      <View style={styles.flush}>
-        <Field
-          autoFocus
-          testID="category-name"
-          label={t('categories.addTitle')}
-          placeholder={t('categories.nameExample')}
-          limit={TEXT_LIMITS.categoryName}
-          value={name}
-          error={problem && t(`problem.${problem}`)}
-          errorId="category-error"
-          submitBehavior="submit"
-          onSubmitEditing={add}
-          onChangeText={(text) => {
-            setName(text);
-            clearProblem();
-          }}
-        />
-      </View>
+      <Field
+        flush
+        autoFocus
+        testID="category-name"
+        label={t('categories.addTitle')}
+        placeholder={t('categories.nameExample')}
+        limit={TEXT_LIMITS.categoryName}
+        value={name}
+        error={problem && t(`problem.${problem}`)}
+        errorId="category-error"
+        submitBehavior="submit"
+        onSubmitEditing={add}
+        onChangeText={(text) => {
+          setName(text);
+          clearProblem();
+        }}
+      />
       <View style={layout.row}>
         <ActionButton look="plain" label={t('common.cancel')} onPress={onCancel} />
         <ActionButton
@@ -56,5 +54,3 @@ export function NewCategoryPanel({ onAdded, onCancel }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ flush: { marginHorizontal: -ROW_INSETS.paddingHorizontal } });

@@ -16,6 +16,8 @@ type Props = Omit<TextInputProps, 'value' | 'children'> & {
   limit?: number;
   error?: string | null | false;
   errorId?: string;
+  /** Outside a card, where there is no edge to keep clear of. */
+  flush?: boolean;
   /** Beside the text. */
   trailing?: ReactNode;
   /** Under the text. */
@@ -28,6 +30,7 @@ export function Field({
   limit,
   error,
   errorId,
+  flush,
   trailing,
   children,
   ...input
@@ -36,7 +39,7 @@ export function Field({
   const [focused, setFocused] = useState(false);
   const length = limit ? visibleLength(value.trim()) : 0;
   return (
-    <View style={[layout.inset, styles.field]}>
+    <View style={[layout.inset, styles.field, flush && styles.flush]}>
       <View style={layout.ends}>
         <Txt kind="detail" ink="muted">
           {label}
@@ -77,6 +80,7 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { paddingTop: 10 },
+  flush: { paddingHorizontal: 0, paddingTop: 4, paddingBottom: 8 },
   empty: { fontWeight: '400' },
   input: {
     ...TYPE.heading,

@@ -46,7 +46,7 @@ export type ListedSkip = {
   endsDay: boolean;
 };
 
-export type ListQuery = Scope & { range: DayRange; from: Day; limit: number };
+type ListQuery = Scope & { range: DayRange; from: Day; limit: number };
 
 /** The rows of a list of records, and the count that the free window holds back from it. */
 export function listSkips(ledger: Ledger, { range, from, limit, ...scope }: ListQuery) {

@@ -7,7 +7,7 @@ const PACE_DAYS = 90;
 export const PACE_NEEDS = { days: 14, records: 5 } as const;
 
 /** `monthlyYen` is null until there is enough to go on. */
-export type Pace = { monthlyYen: number | null; count: number; days: number };
+type Pace = { monthlyYen: number | null; count: number; days: number };
 
 /** Days run from the first record in any category: a day without this category still counts. */
 export function paceOn(ledger: Ledger, today: Day, categoryId: string | null = null): Pace {

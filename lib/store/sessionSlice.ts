@@ -9,7 +9,7 @@ import type { FaultReason } from './storage/format';
 export type HistoryFilter = { period: string | null; categoryId: string | null };
 
 export const CALCULATOR_MODES = ['purchase', 'pace', 'target'] as const;
-export type CalculatorView = { mode: (typeof CALCULATOR_MODES)[number]; categoryId: string | null };
+type CalculatorView = { mode: (typeof CALCULATOR_MODES)[number]; categoryId: string | null };
 
 /** State that lasts only as long as the app runs. */
 type Session = {
