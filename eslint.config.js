@@ -31,6 +31,11 @@ const clockReads = [
   "MemberExpression[object.name='Date'][property.name='now']",
 ].map((selector) => ({ selector, message: 'Read the time through the Clock service.' }));
 
+const straySpace = {
+  selector: 'JSXExpressionContainer > Literal[value=" "]',
+  message: 'On a phone, text must be inside a Text.',
+};
+
 module.exports = defineConfig([
   { ignores: ['dist*/', '.expo/', 'bench/.build/', 'test-results/', 'expo-env.d.ts'] },
   expo,
@@ -56,7 +61,7 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-properties': ['error', ...unfitForHermes],
       'no-restricted-globals': ['error', 'crypto', 'fetch', 'XMLHttpRequest', 'WebSocket'],
-      'no-restricted-syntax': ['error', ...clockReads],
+      'no-restricted-syntax': ['error', ...clockReads, straySpace],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
     },

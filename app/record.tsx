@@ -3,7 +3,5 @@ import type { RecordParams } from '@/hooks/useRecordDraft';
 import { useTextParams } from '@/hooks/useTextParams';
 
 export default function RecordRoute() {
-  const params = useTextParams<keyof RecordParams>();
-  // A link that arrives while the sheet is open starts it afresh.
-  return <RecordSheet key={JSON.stringify(params)} params={params} />;
+  return <RecordSheet params={useTextParams<keyof RecordParams>()} />;
 }

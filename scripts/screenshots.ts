@@ -3,10 +3,10 @@ import { chromium } from '@playwright/test';
 
 import { storageStateFor } from '@/test/browser';
 import { TODAY } from '@/test/samples';
+import { serve } from '@/test/serve';
 import { lived, STOPS, visit } from '@/test/tour';
 
 import { launchOptions } from './chromium.mjs';
-import { serve } from '@/test/serve';
 
 const wanted = process.argv.slice(2).map((word) => new RegExp(word));
 

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -65,7 +65,6 @@ const Areas = memo(function Areas({
   const tickEvery = [1, 2, 5, 10].find((step) => years / step <= 5) ?? 10;
   return (
     <>
-      {' '}
       <Svg width={width} height={FLOOR + 1}>
         <Path d={gridPath(width, HEIGHT)} stroke={line} />
         <Path d={`M0 ${FLOOR}L${trace(curve, 'paidYen')}V${FLOOR}z`} fill={paidFill} />
@@ -95,6 +94,8 @@ export function GrowthChart({ curve }: { curve: YearPoint[] }) {
   const width = useCardWidth() - SCALE_WIDTH;
   const years = curve.length - 1;
   const [pointed, setPointed] = useState<{ year: number; of: number } | null>(null);
+  // On Android, locationX follows whichever view is under the finger, so it is read only at the start.
+  const plotLeft = useRef(0);
   const end = curve[years];
   const point = (pointed?.of === years && curve[pointed.year]) || end;
   if (!point || !end) return null;
@@ -104,7 +105,9 @@ export function GrowthChart({ curve }: { curve: YearPoint[] }) {
 
   function follow({ nativeEvent }: GestureResponderEvent) {
     setPointed({
-      year: Math.round(Math.min(Math.max(nativeEvent.locationX / width, 0), 1) * years),
+      year: Math.round(
+        Math.min(Math.max((nativeEvent.pageX - plotLeft.current) / width, 0), 1) * years,
+      ),
       of: years,
     });
   }
@@ -137,7 +140,10 @@ export function GrowthChart({ curve }: { curve: YearPoint[] }) {
             paid: formatYen(end.paidYen),
           })}
           onStartShouldSetResponder={() => true}
-          onResponderGrant={follow}
+          onResponderGrant={(event) => {
+            plotLeft.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+            follow(event);
+          }}
           onResponderMove={follow}
           style={layout.dragsSideways}
         >

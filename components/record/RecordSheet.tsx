@@ -14,6 +14,13 @@ export function RecordSheet({ params }: { params: RecordParams }) {
   const { t } = useWords();
   const [hasTypedText, setHasTypedText] = useState(false);
   const guard = useDiscardGuard(hasTypedText);
+
+  // A link that arrives while the sheet is open starts it afresh, unless that would lose typed text.
+  const link = JSON.stringify(params);
+  const [links, setLinks] = useState({ latest: link, followed: link });
+  if (link !== links.latest)
+    setLinks({ latest: link, followed: hasTypedText ? links.followed : link });
+
   return (
     <>
       <Sheet
@@ -21,7 +28,12 @@ export function RecordSheet({ params }: { params: RecordParams }) {
         guarded={hasTypedText}
         onClose={goBack}
       >
-        <RecordForm params={params} onTypedText={setHasTypedText} onDone={guard.leave} />
+        <RecordForm
+          key={links.followed}
+          params={params}
+          onTypedText={setHasTypedText}
+          onDone={guard.leave}
+        />
       </Sheet>
       <DiscardQuestion guard={guard} />
     </>

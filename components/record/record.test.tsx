@@ -98,6 +98,17 @@ test('Back closes the sheet, and asks first when a note is typed', async () => {
   shows({ 'total-all': '¥0' });
 });
 
+test('a second link refills the sheet, but not over a typed note', async () => {
+  await openApp('/record?amount=480');
+  act(() => router.setParams({ amount: 100 }));
+  await tap('record-note-open');
+  shows({ 'record-amount': '¥100' });
+  fireEvent.changeText(one('record-note'), 'Walked');
+  act(() => router.setParams({ amount: 200 }));
+  await tap('record-save');
+  shows({ 'latest-row': /Walked.*¥100/ });
+});
+
 test('the system calendar backdates a record', async () => {
   const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   await openApp('/record?amount=480', { skips: [skipOn(TODAY)] });

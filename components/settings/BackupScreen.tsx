@@ -25,6 +25,11 @@ export function BackupScreen() {
               })
             : t('backup.neverExported')}
         </Txt>
+        {last && (
+          <Txt kind="detail" ink="muted">
+            {t('backup.checkSaved')}
+          </Txt>
+        )}
         <ExportButton testID="backup-export" label={t('backup.export')} exporting={exportBackup} />
       </Card>
       <Card padded>

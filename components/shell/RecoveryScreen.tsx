@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { EraseButton } from '@/components/settings/EraseButton';
@@ -12,13 +12,16 @@ import { Txt } from '@/components/ui/Txt';
 import { useSend } from '@/hooks/useStore';
 import { useWords } from '@/lib/i18n/useWords';
 import type { FaultReason } from '@/lib/store/storage/format';
-import { exportRescue } from '@/lib/store/thunks/backup';
+import { exportRescue, surveyRescue } from '@/lib/store/thunks/backup';
 import { reloadSaved } from '@/lib/store/thunks/lifecycle';
 
 export function RecoveryScreen({ reason }: { reason: FaultReason }) {
   const { t } = useWords();
   const send = useSend();
   const [retried, setRetried] = useState(false);
+
+  const [survey, setSurvey] = useState<{ count: number; isWhole: boolean }>();
+  useEffect(() => void send(surveyRescue()).then(setSurvey), [send, retried]);
 
   async function retry() {
     setRetried(false);
@@ -38,6 +41,11 @@ export function RecoveryScreen({ reason }: { reason: FaultReason }) {
         />
         <Remark centred>{retried && t('recovery.stillFailing')}</Remark>
         <Txt ink="muted">{t('recovery.rescueHint')}</Txt>
+        {survey && (
+          <Txt testID="recovery-survey" kind="label">
+            {t(survey.isWhole ? 'recovery.whole' : 'recovery.partial', { count: survey.count })}
+          </Txt>
+        )}
         <ExportButton
           testID="recovery-rescue"
           look="outlined"

@@ -83,11 +83,13 @@ export function BarChart({ bars, color, testID, nameOf, onOpen }: Props) {
   const stepping =
     Platform.OS === 'web'
       ? {
+          role: 'button' as const,
           onKeyDown: ({ key }: { key: string }) =>
             key.startsWith('Arrow') && step(key === 'ArrowLeft' ? -1 : 1),
         }
       : {
-          role: 'slider' as const,
+          // Only this older spelling gives VoiceOver its up and down swipes.
+          accessibilityRole: 'adjustable' as const,
           accessibilityActions: [
             { name: 'increment' },
             { name: 'decrement' },
@@ -106,7 +108,6 @@ export function BarChart({ bars, color, testID, nameOf, onOpen }: Props) {
         onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
       >
         <Pressable
-          role="button"
           {...stepping}
           testID={testID}
           aria-label={`${summary} ${nameOf(bars[current]?.key ?? '')}: ${formatYen(bars[current]?.yen ?? 0)}`}

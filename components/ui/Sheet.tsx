@@ -1,5 +1,5 @@
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, useReducer, useRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { CloseRequestType } from 'react-native-actions-sheet/dist/src/types';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ type Props = {
   children: ReactNode;
 };
 
+const KEYBOARD_EVENTS = ['keyboardWillShow', 'keyboardDidShow', 'keyboardDidChangeFrame'] as const;
 const QUICK_SPRING = { mass: 1, stiffness: 3600, damping: 84, overshootClamping: true };
 
 /** A bottom sheet that fills a transparent route, and is open for as long as that route is. */
@@ -29,6 +30,15 @@ export function Sheet({ label, guarded = false, onClose, children }: Props) {
     isGuarded.current = guarded;
   }, [guarded]);
   useLayoutEffect(() => sheet.current?.show(), []);
+
+  // The library moves the sheet only on a new layout, so each change of keyboard has to cause one.
+  const [keyboardChanges, noteKeyboardChange] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    const listeners = KEYBOARD_EVENTS.map((event) =>
+      Keyboard.addListener(event, noteKeyboardChange),
+    );
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
 
   return (
     <ActionSheet
@@ -46,7 +56,8 @@ export function Sheet({ label, guarded = false, onClose, children }: Props) {
         if (isGuarded.current && type !== CloseRequestType.BACK_PRESS) onClose();
         return !isGuarded.current;
       }}
-      onClose={onClose}
+      // The library's timer also fires after the route has gone, and must not close the next one.
+      onClose={() => sheet.current && onClose()}
       backdropProps={{ accessible: false, tabIndex: -1, 'aria-hidden': true }}
       containerStyle={{ ...styles.sheet, backgroundColor: card }}
       indicatorStyle={{ ...styles.grip, backgroundColor: line }}
@@ -56,7 +67,7 @@ export function Sheet({ label, guarded = false, onClose, children }: Props) {
         aria-modal
         aria-label={label}
         onAccessibilityEscape={onClose}
-        style={[styles.content, { paddingBottom: GAP + bottom }]}
+        style={[styles.content, { paddingBottom: GAP + bottom + (keyboardChanges % 3) }]}
       >
         {children}
       </View>

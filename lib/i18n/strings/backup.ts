@@ -8,6 +8,7 @@ export const backup = pair(
     export: 'Export a backup',
     exportFirst: 'Export a backup first',
     lastExport: 'Last export: {{when}}',
+    checkSaved: "The app can't tell whether you then saved the file, so check that it is there.",
     neverExported: 'No export yet',
     importBody:
       'Importing replaces everything here with what is in the file. You will see both before you decide.',
@@ -33,6 +34,7 @@ export const backup = pair(
     export: '書き出す',
     exportFirst: '先に書き出す',
     lastExport: '前回の書き出し：{{when}}',
+    checkSaved: 'ファイルが保存されたかはアプリではわかりません。保存先をご確認ください。',
     neverExported: 'まだ書き出していません',
     importBody:
       '読み込むと、今のデータはファイルの内容に置き換わります。実行前に両方の内容を確認できます。',
@@ -151,6 +153,9 @@ export const recovery = pair(
       "The device couldn't confirm your last change. Everything before it is safe. Retry, then check whether that change is there.",
     stillFailing: "It still can't be opened.",
     rescueHint: 'A rescue file holds everything that can still be read, and imports like a backup.',
+    whole: 'Records that can be read now: {{count, grouped}}.',
+    partial:
+      'Records that can be read now: {{count, grouped}}. Some data is missing, so try closing and reopening the app before you replace anything.',
     rescue: 'Save a rescue file',
     restore: 'Restore from a backup',
     startFresh: 'Start fresh',
@@ -167,6 +172,9 @@ export const recovery = pair(
     stillFailing: 'まだ開けません。',
     rescueHint:
       '救出ファイルには、読み取れるデータがすべて入ります。バックアップと同じように読み込めます。',
+    whole: '今読み取れる記録は{{count, grouped}}件です。',
+    partial:
+      '今読み取れる記録は{{count, grouped}}件で、一部が欠けています。置き換える前に、アプリの再起動をお試しください。',
     rescue: '救出ファイルを保存',
     restore: 'バックアップから復元',
     startFresh: '最初からやり直す',

@@ -61,10 +61,9 @@ export async function salvage(storage: KeyValueStore) {
   const spareId = preselectedCategoryId(details.categories, 'other');
 
   // Pages that the head does not name hold deleted records, unless the head is what broke.
-  const named = Object.values(headSchema.shape.pages.safeParse(head.pages).data ?? {})
-    .flat()
-    .map(pageKey);
-  const trusted = named.length && named.every((key) => rows.has(key)) ? new Set(named) : rows;
+  const index = headSchema.shape.pages.safeParse(head.pages).data;
+  const named = index && Object.values(index).flat().map(pageKey);
+  const trusted = named?.every((key) => rows.has(key)) ? new Set(named) : rows;
 
   const skips = new Map<string, Skip>();
   const raw: Record<string, string | null> = {};
@@ -86,5 +85,9 @@ export async function salvage(storage: KeyValueStore) {
     book: { ledger: ledgerOf(skips.values()), ...details },
     install: installSchema.safeParse(head.install).data ?? fresh.install,
     raw,
+    isWhole:
+      trusted !== rows &&
+      headSchema.safeParse(head).success &&
+      !Object.keys(raw).some((key) => trusted.has(key)),
   };
 }

@@ -7,7 +7,13 @@ import { fakeStorage, PLATFORMS } from '@/test/fakeStorage';
 import { bookOf, history, PRO, skipOn, storedRows, TODAY } from '@/test/samples';
 import { launch } from '@/test/storeKit';
 
-import { eraseEverything, exportRescue, importBackup, pickBackup } from '../thunks/backup';
+import {
+  eraseEverything,
+  exportRescue,
+  importBackup,
+  pickBackup,
+  surveyRescue,
+} from '../thunks/backup';
 import { mergeCategory } from '../thunks/categories';
 import { reloadSaved } from '../thunks/lifecycle';
 import { checkEntitlement } from '../thunks/pro';
@@ -94,7 +100,19 @@ test('a head that iOS hides after a failed read is not taken for a fresh install
   storage.readFails = () => true;
   const app = await launch({ storage });
   await app.send(reloadSaved());
-  expect(app.session().phase).toBe('damaged');
+  expect(app.session().phase).toBe('unreadable');
+  expect(await app.send(surveyRescue())).toEqual({ count: 0, isWhole: false });
+});
+
+test('a rescue leaves out erased records whose pages were left behind, and knows when it is partial', async () => {
+  const app = await launch({ data: { skips: [skipOn('2026-12-01'), skipOn(TODAY)] } });
+  const [hidden] = pageKeys(app.storage.rows);
+  expect(await app.send(surveyRescue())).toEqual({ count: 2, isWhole: true });
+  app.storage.readFails = (key) => key === hidden;
+  expect(await app.send(surveyRescue())).toEqual({ count: 1, isWhole: false });
+  app.storage.faultAt = (_, key) => (key === HEAD_KEY ? undefined : 'fail');
+  await app.send(eraseEverything());
+  expect(await app.send(surveyRescue())).toEqual({ count: 0, isWhole: true });
 });
 
 test('Retry opens the data once it can be read', async () => {

@@ -46,6 +46,7 @@ export function openVault(storage: KeyValueStore, newId: () => string, migration
   // Null until a load succeeds, and nothing is saved while it is.
   let disk: Disk | null = null;
   let hasSeenData = false;
+  let hasFailedToRead = false;
   const queued = oneAtATime();
 
   async function readRows() {
@@ -55,14 +56,26 @@ export function openVault(storage: KeyValueStore, newId: () => string, migration
       hasSeenData ||= keys.length > 0;
       return new Map(keys.length ? await storage.multiGet(keys) : []);
     } catch (error) {
+      hasFailedToRead = true;
       throw new StorageFault('unreadable', error);
+    }
+  }
+
+  function decode(rows: Map<string, string | null>) {
+    try {
+      return decodeRows(rows, migrations);
+    } catch (error) {
+      // What looks like damage may be a key that iOS is hiding, which a restart brings back.
+      throw hasFailedToRead && error instanceof StorageFault && error.reason === 'damaged'
+        ? new StorageFault('unreadable', error)
+        : error;
     }
   }
 
   async function load(): Promise<Saved> {
     disk = null;
     const rows = await readRows();
-    const found = hasSeenData ? decodeRows(rows, migrations) : { saved: freshSaved(), index: {} };
+    const found = hasSeenData ? decode(rows) : { saved: freshSaved(), index: {} };
     disk = { ...found, head: rows.get(HEAD_KEY) ?? null, keys: [...rows.keys()] };
     return disk.saved;
   }

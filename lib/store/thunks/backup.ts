@@ -46,6 +46,15 @@ export const exportBackup =
     return null;
   };
 
+/** What a rescue file would hold, so that a partial one is never taken for the whole. */
+export const surveyRescue =
+  (): Thunk<Promise<{ count: number; isWhole: boolean }>> =>
+  (_, __, { storage }) =>
+    salvage(storage).then(
+      ({ book, isWhole }) => ({ count: summariseAll(book.ledger).count, isWhole }),
+      () => ({ count: 0, isWhole: false }),
+    );
+
 export const exportRescue =
   (): Change =>
   (dispatch, _, { storage }) =>
