@@ -129,6 +129,50 @@ test('a typed note is not lost without a question', async ({ app, page }) => {
   await app.shows({ 'record-save': [] });
 });
 
+test('the browser’s Back asks before losing a note, every time and from any tab', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.tap('tab-history', 'history-record-open', 'record-note-open');
+  await app.one('record-note').fill('Walked');
+  const devtools = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await devtools.send('Page.getNavigationHistory');
+  for (const answer of ['question-cancel', 'discard-confirm']) {
+    await expect(page).toHaveURL(/record/);
+    // Not page.goBack, which would wait for a navigation that is being refused.
+    await devtools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+    await app.tap(answer);
+  }
+  await expect(page).toHaveURL(/history/);
+});
+
+test('Tab stays inside the sheet, and out of the tabs that are not showing', async ({
+  app,
+  page,
+}) => {
+  const tabRound = async () => {
+    const reached = new Set();
+    for (let press = 0; press < 40; press++) {
+      await page.keyboard.press('Tab');
+      reached.add(await page.evaluate(() => document.activeElement.dataset.testid));
+    }
+    return reached;
+  };
+  await app.open('/', { skips: HABITS });
+  await app.tap('record-open', 'pad-1');
+  const inSheet = await tabRound();
+  expect([inSheet.has('record-save'), inSheet.has('repeat-chip')]).toEqual([true, false]);
+  await app.one('category-chip-snacks').press('Space');
+  await expect(app.one('category-chip-snacks')).toBeChecked();
+  await page.keyboard.press('Escape');
+  await expect(app.one('record-open')).toBeFocused();
+
+  await app.tap('tab-settings');
+  const inSettings = await tabRound();
+  expect([inSettings.has('settings-about'), inSettings.has('repeat-chip')]).toEqual([true, false]);
+});
+
 test('a past date is allowed and explained, and a future one is not', async ({ app, page }) => {
   await app.open('/record?amount=480');
   await app.one('record-date').fill('2027-01-21');

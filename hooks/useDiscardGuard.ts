@@ -1,6 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
+
+import { holdBrowserBack } from '@/lib/platform/browserBack';
 
 import { goBack } from './navigation';
 
@@ -16,6 +18,10 @@ export function useDiscardGuard(hasTypedText: boolean) {
     if (released.current) navigation.dispatch(data.action);
     else setHeldBack(data.action);
   });
+
+  useFocusEffect(
+    useCallback(() => (hasTypedText ? holdBrowserBack(goBack) : undefined), [hasTypedText]),
+  );
 
   return {
     asking: heldBack !== null,

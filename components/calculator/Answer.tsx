@@ -35,6 +35,7 @@ export function Answer({ projection: { mode, plan, years, pace } }: { projection
     <View aria-live="polite" style={[styles.answer, { backgroundColor: page }]}>
       <Hero
         caption={caption}
+        unit={mode === 'target' && heroYen ? t('calculator.aMonth') : undefined}
         figure={heroYen ? formatYen(heroYen) : NO_FIGURE}
         ink={heroYen ? 'money' : 'muted'}
         testID={heroYen ? 'calc-result' : undefined}

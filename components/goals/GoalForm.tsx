@@ -81,6 +81,7 @@ export function GoalForm({ id }: { id?: string }) {
           label={t('goals.target')}
           placeholder={t('goals.targetExample')}
           inputMode="numeric"
+          onSubmitEditing={save}
           value={target}
           error={checked && targetFault && numberMessage(t, targetFault, TARGET_RULE)}
           errorId="goal-error"

@@ -8,21 +8,14 @@ import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { useSelect } from '@/hooks/useStore';
 import { BADGE_KEYS } from '@/lib/domain/model';
+import { groupDigits } from '@/lib/domain/money';
 import { useWords } from '@/lib/i18n/useWords';
 import { selectBook, selectStreak } from '@/lib/store/selectors';
 import { categoryColor } from '@/lib/theme/palette';
 import { ROW_INSETS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
-function Count({
-  label,
-  value,
-  testID,
-}: {
-  label: string;
-  value: string | number;
-  testID: string;
-}) {
+function Count({ label, value, testID }: { label: string; value: string; testID: string }) {
   return (
     <View>
       <Txt kind="heading" testID={testID} style={layout.digits}>
@@ -49,8 +42,8 @@ export function StreakCard() {
       >
         <IconDisc name="fire" color={current ? categoryColor('orange', dark) : muted} />
         <View style={[layout.ends, layout.fill]}>
-          <Count label={t('home.streak')} value={current} testID="streak-current" />
-          <Count label={t('home.best')} value={best} testID="streak-best" />
+          <Count label={t('home.streak')} value={groupDigits(current)} testID="streak-current" />
+          <Count label={t('home.best')} value={groupDigits(best)} testID="streak-best" />
           <Count
             label={t('badges.title')}
             value={`${earned}/${BADGE_KEYS.length}`}

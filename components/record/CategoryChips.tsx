@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   grid: {
     flexGrow: 0,
     flexShrink: 1,
-    maxHeight: TOUCH * 3.6,
+    maxHeight: TOUCH * 5.6,
     marginVertical: 4,
     borderTopWidth: 1,
     borderBottomWidth: 1,

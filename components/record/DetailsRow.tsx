@@ -2,6 +2,7 @@ import { memo } from 'react';
 
 import { Chip, ChipFace } from '@/components/ui/Chip';
 import { ChipStrip } from '@/components/ui/ChipStrip';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { useDateWords } from '@/hooks/useDateWords';
 import type { RecordDraft } from '@/hooks/useRecordDraft';
 import { useSelect } from '@/hooks/useStore';
@@ -44,6 +45,8 @@ export const DetailsRow = memo(function DetailsRow({
   const day = chosenDay ?? (storedAt ? dayOf(storedAt) : today);
   const yesterday = shiftDay(today, -1);
   const dayLabel = day === today ? t('common.today') : dates.short(day);
+  const goalLabel = goal ? `${goal.emoji} ${goal.name}` : t('record.goal');
+  const isNarrow = useColumnWidth() < 340;
   const toggle = (wanted: Panel) => onPanel(panel === wanted ? 'pad' : wanted);
 
   return (
@@ -75,7 +78,8 @@ export const DetailsRow = memo(function DetailsRow({
       {(hasGoals || goal) && (
         <Chip
           testID="record-goal"
-          label={goal ? `${goal.emoji} ${goal.name}` : t('record.goal')}
+          label={goal && isNarrow ? goal.emoji : goalLabel}
+          aria-label={goalLabel}
           aria-expanded={panel === 'goal'}
           onPress={() => toggle('goal')}
         />

@@ -49,8 +49,9 @@ export function SkipItem({ skip, dayYen, endsDay, list, swipes }: Props) {
   const row = (
     <ListRow
       testID={`${list}-row`}
-      title={skip.note ?? name}
-      detail={skip.note ? `${name} · ${time}` : time}
+      title={name}
+      detail={skip.note ? `${time} · ${skip.note}` : time}
+      detailLines={3}
       leading={<IconDisc name={icon} color={color} />}
       trailing={
         <Txt kind="strong" ink="money" maxFontSizeMultiplier={1.3} style={layout.digits}>

@@ -1,32 +1,31 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { GAP, ROW_INSETS } from '@/lib/theme/tokens';
 
 import { Icon } from './Icon';
+import { Inert } from './Inert';
 import { Tap, type TapProps } from './Tap';
-import { Txt, type Ink } from './Txt';
+import { Txt } from './Txt';
 
 type Props = Omit<TapProps, 'children'> & {
   title: string;
   detail?: string | null;
-  ink?: Ink;
+  detailLines?: number;
   leading?: ReactNode;
   /** A chevron, unless something else or null is given. */
   trailing?: ReactNode;
 };
 
-export function ListRow({ title, detail, ink, leading, trailing, style, ...rest }: Props) {
+export function ListRow({ title, detail, detailLines, leading, trailing, style, ...rest }: Props) {
   return (
     <Tap {...rest} style={[styles.row, style]}>
       {leading}
       <View style={styles.words}>
-        <Txt kind="strong" ink={ink}>
-          {title}
-        </Txt>
+        <Txt kind="strong">{title}</Txt>
         {detail ? (
-          <Txt kind="detail" ink="muted">
+          <Txt kind="detail" ink="muted" numberOfLines={detailLines}>
             {detail}
           </Txt>
         ) : null}
@@ -53,9 +52,9 @@ export function SwitchRow({ on, onChange, ...rest }: SwitchProps) {
       aria-checked={on}
       onPress={() => onChange(!on)}
       trailing={
-        <View aria-hidden style={styles.picture} {...(Platform.OS === 'web' && { inert: true })}>
+        <Inert aria-hidden style={styles.picture}>
           <Switch value={on} />
-        </View>
+        </Inert>
       }
     />
   );

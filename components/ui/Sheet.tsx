@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, useReducer, useRef, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { CloseRequestType } from 'react-native-actions-sheet/dist/src/types';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,6 +44,8 @@ export function Sheet({ label, guarded = false, onClose, children }: Props) {
     <ActionSheet
       ref={sheet}
       isModal={false}
+      // A phone slides it on the UI thread. A browser would do so on the thread that reads the pad.
+      animated={Platform.OS !== 'web'}
       gestureEnabled
       disableElevation
       useBottomSafeAreaPadding={false}

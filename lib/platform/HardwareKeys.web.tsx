@@ -4,6 +4,18 @@ import type { PadKey } from '@/lib/domain/money';
 
 import type { HardwareKeysProps } from './HardwareKeys';
 
+/** Tab runs round the sheet, and never reaches the screen behind it. */
+function keepFocusInside(sheet: Element | null | undefined, event: KeyboardEvent) {
+  const stops = Array.from(
+    sheet?.querySelectorAll<HTMLElement>('input, [tabindex="0"]') ?? [],
+  ).filter((stop) => !stop.closest('[inert]'));
+  if (event.shiftKey) stops.reverse();
+  const at = stops.findIndex((stop) => stop === document.activeElement);
+  if (at >= 0 && at < stops.length - 1) return;
+  event.preventDefault();
+  stops[0]?.focus();
+}
+
 export function HardwareKeys({ pad, onEscape }: HardwareKeysProps) {
   const start = useRef<HTMLDivElement>(null);
   // After Tab, Enter belongs to the control that was tabbed to.
@@ -13,7 +25,10 @@ export function HardwareKeys({ pad, onEscape }: HardwareKeysProps) {
     const { key, target } = event;
     if (event.isComposing || event.ctrlKey || event.metaKey || event.altKey) return;
     if (document.querySelectorAll('[aria-modal]').length > 1) return;
-    if (key === 'Tab') tabbed.current = true;
+    if (key === 'Tab') {
+      tabbed.current = true;
+      keepFocusInside(start.current?.closest('[aria-modal]'), event);
+    }
     if (!pad || target instanceof HTMLInputElement) return;
     if (key === 'Backspace' || /^\d$/.test(key)) {
       tabbed.current = false;
@@ -32,10 +47,19 @@ export function HardwareKeys({ pad, onEscape }: HardwareKeysProps) {
   useEffect(() => {
     const stop = new AbortController();
     const options = { capture: true, signal: stop.signal };
+    const opener = document.activeElement as HTMLElement | null;
     start.current?.focus({ preventScroll: true });
     window.addEventListener('keydown', (event) => handle(event), options);
     window.addEventListener('keyup', (event) => handleRelease(event), options);
-    return () => stop.abort();
+    return () => {
+      stop.abort();
+      // After the paint, and only if nothing else has taken the focus.
+      requestAnimationFrame(() =>
+        setTimeout(
+          () => document.activeElement === document.body && opener?.focus({ preventScroll: true }),
+        ),
+      );
+    };
   }, []);
 
   return <div ref={start} tabIndex={-1} style={{ outline: 'none' }} />;

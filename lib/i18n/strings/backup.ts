@@ -46,7 +46,7 @@ export const backup = pair(
     onDevice: '今この端末にあるデータ',
     inFile: 'ファイルのデータ',
     unreadableData: '開けないデータ',
-    goals_other: '目標{{count, grouped}}個',
+    goals_other: '目標{{count, grouped}}件',
     erase: 'すべてのデータを削除',
     eraseTitle: 'すべてのデータを削除しますか？',
     eraseBody:
@@ -83,7 +83,7 @@ export const refusal = pair(
     newer: '新しいバージョンで作られています。アプリを更新してから読み込んでください。',
     tooMany: '{{items}}が上限の{{limit, grouped}}件を超えています。',
     noneVisible: '表示中のカテゴリが1つもありません。',
-    manyDefaults: '「いつもの目標」が複数あります。',
+    manyDefaults: '「メインの目標」が複数あります。',
     missing: '{{place}}がありません。',
     badValue: '{{place}}：{{value}}は使えません。{{rule}}',
     utcTime:
@@ -164,18 +164,19 @@ export const recovery = pair(
     title: 'データの確認が必要です',
     unreadable:
       '端末からデータを読み込めませんでした。データの変更や削除はしていません。アプリを開き直すと直ることがあります。',
-    damaged: '保存データの一部が壊れているため、開いていません。データの変更や削除はしていません。',
+    damaged:
+      '保存データの一部が破損しているため、開けませんでした。データの変更や削除はしていません。',
     newer:
       '新しいバージョンのアプリで保存されたデータです。アプリを更新してください。データの変更や削除はしていません。',
     unconfirmed:
       '最後の変更を保存できたか確認できませんでした。それ以前のデータは無事です。再試行して、変更が反映されているかご確認ください。',
     stillFailing: 'まだ開けません。',
     rescueHint:
-      '救出ファイルには、読み取れるデータがすべて入ります。バックアップと同じように読み込めます。',
+      '復旧用ファイルには、読み取れるデータがすべて入ります。バックアップと同じように読み込めます。',
     whole: '今読み取れる記録は{{count, grouped}}件です。',
     partial:
       '今読み取れる記録は{{count, grouped}}件で、一部が欠けています。置き換える前に、アプリの再起動をお試しください。',
-    rescue: '救出ファイルを保存',
+    rescue: '復旧用ファイルを保存',
     restore: 'バックアップから復元',
     startFresh: '最初からやり直す',
   },

@@ -102,7 +102,7 @@ export const insight = pair(
   },
   {
     title: 'カテゴリ別',
-    top: '貯まっているカテゴリ',
+    top: 'カテゴリ別トップ3',
     breakdown: '内訳を見る',
     week: '週',
     month: '月',
@@ -114,7 +114,7 @@ export const insight = pair(
     later: '次の期間',
     summary: '{{period}}の合計は{{total}}。{{shares}}。',
     emptyTitle: 'この期間の記録はありません',
-    emptyBody: '記録を追加するか期間を変えると、何で貯まっているかがわかります。',
+    emptyBody: '記録を追加するか期間を変えると、どのカテゴリで節約できたかがわかります。',
     manage: 'カテゴリを管理',
     categoryEmpty: 'まだ記録がありません。最初の1件を記録してみましょう。',
     count: '回数',

@@ -220,8 +220,8 @@ export const toast = pair(
     categorySaved: 'カテゴリを保存しました',
     goalSaved: '目標を保存しました',
     goalArchived: '目標をアーカイブしました',
-    goalRestored: '目標を元に戻しました',
-    rateSaved: 'いつもの利回りに設定しました',
+    goalRestored: 'アーカイブを解除しました',
+    rateSaved: '年利の初期値を保存しました',
     erased: 'すべてのデータを削除しました',
   },
 );

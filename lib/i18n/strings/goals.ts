@@ -40,9 +40,9 @@ export const goals = pair(
     oneEmoji: '絵文字を1つ入力するか、下から選んでください。',
     deadline: '期限（任意）',
     noDeadline: '期限なし',
-    clearDeadline: '期限をなくす',
-    default: 'いつもの目標',
-    defaultHint: '新しい記録は、この目標に貯まります。',
+    clearDeadline: '期限を解除',
+    default: 'メインの目標',
+    defaultHint: '新しい記録は、この目標に加算されます。',
     savedOf: '{{saved}} / {{target}}',
     toGo: 'あと{{amount}}',
     due: '{{day}}まで',
@@ -50,8 +50,8 @@ export const goals = pair(
     archived: 'アーカイブ済み',
     archivedCount: 'アーカイブ済み（{{count}}）',
     archive: 'アーカイブ',
-    restore: '元に戻す',
-    noRecords: 'この目標に貯めた記録がここに並びます。',
+    restore: 'アーカイブを解除',
+    noRecords: 'この目標に割り当てた記録がここに表示されます。',
   },
 );
 
@@ -109,6 +109,6 @@ export const share = pair(
     allTime: 'これまでの合計 {{total}}',
     streak: '{{count}}日連続',
     hideAmounts: '金額をすべて隠す',
-    hideTotal: '合計を載せない',
+    hideTotal: '合計を表示しない',
   },
 );

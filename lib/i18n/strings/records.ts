@@ -23,9 +23,9 @@ export const home = pair(
     streak: '連続日数',
     best: '最長',
     emptyBody:
-      '買ったつもりで貯めていく「つもり貯金」。合計は使わずに済んだお金で、口座の残高ではありません。',
+      '買ったつもりで、その分を記録しましょう。合計は使わずに済んだお金で、口座の残高ではありません。',
     emptyAction: '最初のつもり貯金を記録',
-    repeatTitle: 'いつものつもり貯金をワンタップで',
+    repeatTitle: 'いつもの記録をワンタップで',
     repeat: '{{what}}、{{amount}}を記録',
     repeatAdjust: '内容を変えて記録',
   },
