@@ -7,6 +7,7 @@ import { Txt } from '@/components/ui/Txt';
 import type { PadKey } from '@/lib/domain/money';
 import { useWords } from '@/lib/i18n/useWords';
 import { tick } from '@/lib/platform/haptics';
+import { themedStyles } from '@/lib/theme/themedStyles';
 import { TOUCH } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
@@ -14,7 +15,8 @@ const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '00', '0'] as const
 
 export const NumberPad = memo(function NumberPad({ onKey }: { onKey: (key: PadKey) => void }) {
   const { t } = useWords();
-  const { wash, text } = usePalette();
+  const { text } = usePalette();
+  const fills = useFills();
   const height = Math.round(Math.min(Math.max(useWindowDimensions().height * 0.068, TOUCH), 58));
 
   function press(key: PadKey) {
@@ -29,7 +31,7 @@ export const NumberPad = memo(function NumberPad({ onKey }: { onKey: (key: PadKe
           key={key}
           testID={`pad-${key}`}
           onPress={() => press(key)}
-          style={[styles.key, { height, backgroundColor: wash }]}
+          style={[styles.key, fills.digit, { height }]}
         >
           <Txt kind="title" maxFontSizeMultiplier={1.3} style={styles.digit}>
             {key}
@@ -56,3 +58,5 @@ const styles = StyleSheet.create({
   key: { flexBasis: '30%', flexGrow: 1, alignItems: 'center', borderRadius: 20 },
   digit: { fontWeight: '500', userSelect: 'none' },
 });
+
+const useFills = themedStyles(({ wash }) => ({ digit: { backgroundColor: wash } }));

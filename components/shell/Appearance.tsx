@@ -4,7 +4,6 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
-import { ThemeProvider as PaperTheme } from 'react-native-paper';
 
 import { IconFont } from '@/components/ui/Icon';
 import { useSelect } from '@/hooks/useStore';
@@ -15,7 +14,6 @@ import { dressPage } from '@/lib/platform/page';
 import { selectIsPro, selectSettings } from '@/lib/store/selectors';
 import type { RootState } from '@/lib/store/types';
 import { paletteFor } from '@/lib/theme/palette';
-import { paperThemeFor } from '@/lib/theme/paperTheme';
 import { COLUMN_WIDTH } from '@/lib/theme/tokens';
 import { PaletteContext } from '@/lib/theme/usePalette';
 
@@ -42,16 +40,14 @@ export function Appearance({ children }: { children: ReactNode }) {
   return (
     <TranslatorContext value={i18n}>
       <PaletteContext value={palette}>
-        <PaperTheme theme={paperThemeFor(palette)}>
-          <NavigationTheme
-            value={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background } }}
-          >
-            <StatusBar style={dark ? 'light' : 'dark'} />
-            <View style={styles.column}>
-              <IconFont>{children}</IconFont>
-            </View>
-          </NavigationTheme>
-        </PaperTheme>
+        <NavigationTheme
+          value={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background } }}
+        >
+          <StatusBar style={dark ? 'light' : 'dark'} />
+          <View style={styles.column}>
+            <IconFont>{children}</IconFont>
+          </View>
+        </NavigationTheme>
       </PaletteContext>
     </TranslatorContext>
   );

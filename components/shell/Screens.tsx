@@ -1,7 +1,8 @@
 import { Stack } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { WarmUp } from '@/components/record/WarmUp';
+import { Rehearsal } from '@/components/record/Rehearsal';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { useLifecycle } from '@/hooks/useLifecycle';
 
 import { ToastHost } from './ToastHost';
@@ -15,6 +16,7 @@ const SHEET = {
 
 export function Screens() {
   useLifecycle();
+  const hasPainted = useHasPainted();
   return (
     <GestureHandlerRootView>
       <Stack screenOptions={{ headerShown: false }}>
@@ -23,7 +25,7 @@ export function Screens() {
         <Stack.Screen name="share" options={SHEET} />
       </Stack>
       <ToastHost />
-      <WarmUp />
+      {hasPainted && <Rehearsal />}
     </GestureHandlerRootView>
   );
 }

@@ -2,6 +2,7 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { paperThemeFor } from '@/lib/theme/paperTheme';
 import { GAP, GUTTER, RADIUS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
@@ -24,11 +25,12 @@ export function Card({ padded, style, ...rest }: Props) {
 
 /** A card with a line between each child. */
 export function RowsCard({ children }: { children: ReactNode }) {
+  const theme = paperThemeFor(usePalette());
   return (
     <Card>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={Object(row).key}>
-          {index > 0 && <Divider bold />}
+          {index > 0 && <Divider bold theme={theme} />}
           {row}
         </Fragment>
       ))}

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
+import { paperThemeFor } from '@/lib/theme/paperTheme';
 import { GAP, ROW_INSETS } from '@/lib/theme/tokens';
+import { usePalette } from '@/lib/theme/usePalette';
 
 import { Icon } from './Icon';
 import { Inert } from './Inert';
@@ -45,6 +47,7 @@ type SwitchProps = {
 
 /** The whole row is the switch, so that the target is thumb-sized. */
 export function SwitchRow({ on, onChange, ...rest }: SwitchProps) {
+  const theme = paperThemeFor(usePalette());
   return (
     <ListRow
       {...rest}
@@ -53,7 +56,7 @@ export function SwitchRow({ on, onChange, ...rest }: SwitchProps) {
       onPress={() => onChange(!on)}
       trailing={
         <Inert aria-hidden style={styles.picture}>
-          <Switch value={on} />
+          <Switch value={on} theme={theme} />
         </Inert>
       }
     />

@@ -1,11 +1,16 @@
 // Importing the MD3 themes by name would bundle the whole of Paper.
 import { DefaultTheme } from 'react-native-paper';
 
+import { memoByIdentity } from '@/lib/domain/memoByIdentity';
+
 import type { Palette } from './palette';
 import { RADIUS } from './tokens';
 
-/** Every Material role is mapped: one left out would show Paper's lavender. */
-export function paperThemeFor(palette: Palette): typeof DefaultTheme {
+/**
+ * Every Material role is mapped: one left out would show Paper's lavender.
+ * It is passed to each Paper part, since a provider would load Paper before the first frame.
+ */
+export const paperThemeFor = memoByIdentity((palette: Palette): typeof DefaultTheme => {
   const { page, card, line, wash, text, muted, accent, control, onControl, danger, scrim } =
     palette;
   return {
@@ -55,4 +60,4 @@ export function paperThemeFor(palette: Palette): typeof DefaultTheme {
       },
     },
   };
-}
+});
