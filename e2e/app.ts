@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { seedStorage } from '@/test/browser';
 import { storedRows, TODAY } from '@/test/samples';
 import { serve } from '@/test/serve';
 
@@ -14,13 +15,8 @@ function drive(page, url) {
     /** `data` is stored before the app first opens. */
     async open(path = '/', { now = `${TODAY}T12:30:00`, rows, ...data } = {}) {
       await page.clock.install({ time: `${now}+09:00` });
-      if (rows || Object.keys(data).length) {
-        await page.goto(`${url}/metadata.json`);
-        await page.evaluate(
-          (entries) => entries.forEach((entry) => localStorage.setItem(...entry)),
-          [...(rows ?? (await storedRows(data)))],
-        );
-      }
+      if (rows || Object.keys(data).length)
+        await seedStorage(page, url, rows ?? (await storedRows(data)));
       await app.go(path);
     },
     go: (path) => page.goto(url + path),

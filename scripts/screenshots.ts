@@ -1,8 +1,8 @@
 // Pictures every screen into screenshots/. Arguments narrow it: `npm run screenshots -- home 320-dark`.
 import { chromium } from '@playwright/test';
 
-import { storageStateFor } from '@/test/browser';
-import { TODAY } from '@/test/samples';
+import { seedStorage } from '@/test/browser';
+import { storedRows, TODAY } from '@/test/samples';
 import { serve } from '@/test/serve';
 import { lived, STOPS, visit } from '@/test/tour';
 
@@ -36,10 +36,11 @@ async function main() {
       ({ name, needsData }) =>
         (full || !needsData) && wanted.every((word) => word.test(`${folder}/${name}`)),
     );
-    const storageState = await storageStateFor(site.url, full && lived(look.locale === 'ja'));
-    const context = await browser.newContext({ ...look, storageState, timezoneId: 'Asia/Tokyo' });
+    if (stops.length === 0) return;
+    const context = await browser.newContext({ ...look, timezoneId: 'Asia/Tokyo' });
     await context.clock.setSystemTime(`${TODAY}T12:30:00+09:00`);
     const page = await context.newPage();
+    if (full) await seedStorage(page, site.url, await storedRows(lived(look.locale === 'ja')));
     for (const stop of stops) {
       await visit(page, site.url, stop);
       await page.screenshot({ path: `screenshots/${folder}/${stop.name}.png` });

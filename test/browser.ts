@@ -1,10 +1,8 @@
-import { storedRows } from './samples';
-
-/** Options for a browser context that opens with this data already stored. */
-export async function storageStateFor(origin, data) {
-  const rows = data ? await storedRows(data) : [];
-  return {
-    cookies: [],
-    origins: [{ origin, localStorage: [...rows].map(([name, value]) => ({ name, value })) }],
-  };
+/** Puts rows in a site's storage through a page that loads none of the app. */
+export async function seedStorage(page, url, rows) {
+  await page.goto(`${url}/metadata.json`);
+  await page.evaluate(
+    (entries) => entries.forEach((entry) => localStorage.setItem(...entry)),
+    [...rows],
+  );
 }
