@@ -53,6 +53,7 @@ export function MovableCategoryRow({ id, withArrows, isFirst, isLast, onMove }: 
       <CategoryRow
         id={id}
         trailing={null}
+        {...(withArrows && { detail: null })}
         style={styles.row}
         accessibilityActions={moves
           .filter(({ disabled }) => !disabled)

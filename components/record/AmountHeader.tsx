@@ -31,5 +31,5 @@ export function AmountHeader({ yen, onPress }: { yen: number; onPress: () => voi
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -8, paddingRight: TOUCH },
-  amount: { flex: 1, height: 56, alignItems: 'center', justifyContent: 'center' },
+  amount: { flex: 1, minHeight: 48, alignItems: 'center', justifyContent: 'center' },
 });

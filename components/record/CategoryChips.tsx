@@ -66,9 +66,9 @@ const styles = StyleSheet.create({
     flexGrow: 0,
     flexShrink: 1,
     maxHeight: TOUCH * 5.6,
-    marginVertical: 4,
+    marginVertical: 2,
     borderTopWidth: 1,
     borderBottomWidth: 1,
   },
-  chips: { paddingVertical: 4 },
+  chips: { paddingVertical: 2 },
 });

@@ -58,7 +58,7 @@ export function PageFrame({
   });
 
   const heading = (
-    <Animated.View style={[styles.heading, { opacity: fadingOut }]}>
+    <Animated.View style={[styles.heading, onBack && styles.besideBack, { opacity: fadingOut }]}>
       <Txt role="heading" kind="title" centred maxFontSizeMultiplier={1.5}>
         {title}
       </Txt>
@@ -133,9 +133,9 @@ const styles = StyleSheet.create({
   heading: {
     minHeight: 56,
     justifyContent: 'center',
-    paddingHorizontal: TOUCH - 4,
     paddingVertical: 6,
   },
+  besideBack: { paddingHorizontal: TOUCH - 4 },
   back: { position: 'absolute', top: 6, left: 8, zIndex: 1 },
   backCircle: { ...StyleSheet.absoluteFill, ...FLOATING_SHADOW, borderRadius: TOUCH / 2 },
   sections: { gap: GUTTER },

@@ -44,6 +44,6 @@ export const twelveMonthBars = (ledger: Ledger, today: Day, categoryId: string):
 /** A round top for a value scale, whose half is round too. */
 export function scaleTop(largestYen: number): number {
   if (largestYen === 0) return 1000;
-  const unit = Math.max(Number(`1e${String(largestYen).length - 1}`), 10);
-  return ([1, 2, 3, 4, 6, 8].find((step) => step * unit >= largestYen) ?? 10) * unit;
+  const unit = Number(`1e${Math.max(String(largestYen).length - 2, 0)}`);
+  return ([10, 12, 16, 20, 30, 40, 60, 80].find((step) => step * unit >= largestYen) ?? 100) * unit;
 }

@@ -127,7 +127,7 @@ describe('totals and insight', () => {
 
   test('a scale ends on a round value', () => {
     expect([0, 1, 480, 1000, 1001, 69_871, 99_999].map(scaleTop)).toEqual([
-      1000, 10, 600, 1000, 2000, 80_000, 100_000,
+      1000, 10, 600, 1000, 1200, 80_000, 100_000,
     ]);
   });
 });
