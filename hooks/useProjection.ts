@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { progressOf } from '@/lib/domain/goals';
 import { monthlyToReach, planFor, type Frequency, type Plan } from '@/lib/domain/growth';
 import { paceOn } from '@/lib/domain/pace';
-import { summariseAll, tallyIn } from '@/lib/domain/totals';
+import { tallyOverall } from '@/lib/domain/totals';
 import { selectCategory, selectGoals, selectLedger, selectToday } from '@/lib/store/selectors';
 
 import { useCalculatorInputs } from './useCalculatorInputs';
@@ -32,7 +32,7 @@ export function useProjection() {
   const rate = inputs.rate.read.value;
   const years = inputs.years.read.value;
   const pace = paceOn(ledger, today, mode === 'pace' ? categoryId : null);
-  const savedYen = tallyIn(summariseAll(ledger), { categoryId }).yen;
+  const savedYen = tallyOverall(ledger, { categoryId }).yen;
   const goal = goals.find(({ id }) => id === choices.goalId);
   const targetYen = goal ? progressOf(goal, ledger).leftYen : inputs.target.read.value;
 

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useWords } from '@/lib/i18n/useWords';
 import type { Problem } from '@/lib/store/notices';
 import { toastShown } from '@/lib/store/sessionSlice';
 import type { Change } from '@/lib/store/thunks/commit';
@@ -8,6 +9,7 @@ import { useSend } from './useStore';
 
 /** Runs one change at a time for a form, and holds the reason when it fails. */
 export function useSubmit() {
+  const { t } = useWords();
   const send = useSend();
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<Problem | null>(null);
@@ -39,5 +41,6 @@ export function useSubmit() {
     }
   }
 
-  return { busy, problem, submit, clearProblem: () => setProblem(null) };
+  const message = problem && t(`problem.${problem}`);
+  return { busy, problem, message, submit, clearProblem: () => setProblem(null) };
 }

@@ -9,6 +9,7 @@ import { useCategoryLooks } from '@/hooks/useCategoryLooks';
 import type { Projection } from '@/hooks/useProjection';
 import { useSelect } from '@/hooks/useStore';
 import { monthOf, shiftMonth } from '@/lib/domain/days';
+import { goalTitle } from '@/lib/domain/goals';
 import { monthsToReach, planFor, TIMES_A_YEAR, YEARS_RULE } from '@/lib/domain/growth';
 import { formatYen } from '@/lib/domain/money';
 import { asSkips, typicalSkip } from '@/lib/domain/pace';
@@ -87,13 +88,13 @@ export function TargetInputs({ projection }: { projection: Projection }) {
               chosen={!goal}
               onPress={() => choose({ goalId: null })}
             />
-            {goals.map(({ id, emoji, name }) => (
+            {goals.map((each) => (
               <Chip
-                key={id}
-                testID={`target-goal-${id}`}
-                label={`${emoji} ${name}`}
-                chosen={id === goal?.id}
-                onPress={() => choose({ goalId: id })}
+                key={each.id}
+                testID={`target-goal-${each.id}`}
+                label={goalTitle(each)}
+                chosen={each.id === goal?.id}
+                onPress={() => choose({ goalId: each.id })}
               />
             ))}
           </ChipStrip>

@@ -15,7 +15,7 @@ import { goBack, openCategoryForm, openRecord } from '@/hooks/navigation';
 import { useCategoryLooks } from '@/hooks/useCategoryLooks';
 import { useSelect } from '@/hooks/useStore';
 import { formatYen, groupDigits } from '@/lib/domain/money';
-import { summariseAll, tallyIn } from '@/lib/domain/totals';
+import { tallyOverall } from '@/lib/domain/totals';
 import { useWords } from '@/lib/i18n/useWords';
 import { selectHeirId, selectLedger } from '@/lib/store/selectors';
 
@@ -27,7 +27,7 @@ export function CategoryDetail({ id }: { id: string }) {
   const { t } = useWords();
   const { name, icon, color } = useCategoryLooks()(id);
   const heirId = useSelect((state) => selectHeirId(state, id));
-  const { yen, count } = tallyIn(summariseAll(useSelect(selectLedger)), { categoryId: id });
+  const { yen, count } = tallyOverall(useSelect(selectLedger), { categoryId: id });
 
   // Deleted from the form above this screen: there is nothing left to come back to.
   const wasDeleted = heirId !== undefined && heirId !== id;

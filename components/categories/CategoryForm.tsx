@@ -45,7 +45,7 @@ export function CategoryForm({ id }: { id?: string }) {
   });
   const [deleting, setDeleting] = useState(false);
   const [refused, setRefused] = useState(false);
-  const { busy, problem, submit, clearProblem } = useSubmit();
+  const { busy, problem, message, submit, clearProblem } = useSubmit();
   const renamed = draft.name.trim() !== shownName;
   const guard = useDiscardGuard(renamed);
 
@@ -63,7 +63,6 @@ export function CategoryForm({ id }: { id?: string }) {
       guard.leave,
     );
   const mustStay = stored !== undefined && isLastVisible(categories, stored.id);
-  const message = problem && t(`problem.${problem}`);
   const isAboutName = problem?.startsWith('name');
   const icon = isPro || !stored ? draft.iconKey : shownIcon(stored, isPro);
   const color = categoryColor(draft.colorKey, dark);

@@ -10,7 +10,7 @@ import { openCategoryForm } from '@/hooks/navigation';
 import { useCategoryLooks } from '@/hooks/useCategoryLooks';
 import { useSelect } from '@/hooks/useStore';
 import { formatYen } from '@/lib/domain/money';
-import { summariseAll, tallyIn } from '@/lib/domain/totals';
+import { tallyOverall } from '@/lib/domain/totals';
 import { useWords } from '@/lib/i18n/useWords';
 import { selectLedger } from '@/lib/store/selectors';
 
@@ -20,7 +20,7 @@ export function CategoryRow({
 }: { id: string } & Partial<ComponentProps<typeof ListRow>>) {
   const { t } = useWords();
   const { name, icon, color } = useCategoryLooks()(id);
-  const { yen, count } = tallyIn(summariseAll(useSelect(selectLedger)), { categoryId: id });
+  const { yen, count } = tallyOverall(useSelect(selectLedger), { categoryId: id });
   return (
     <ListRow
       testID={`category-row-${id}`}

@@ -10,7 +10,7 @@ import { useSelect } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
 import { preselectedCategoryId } from '@/lib/domain/categories';
 import { formatYen } from '@/lib/domain/money';
-import { summariseAll, tallyIn } from '@/lib/domain/totals';
+import { tallyOverall } from '@/lib/domain/totals';
 import { useWords } from '@/lib/i18n/useWords';
 import { selectCategories, selectLedger } from '@/lib/store/selectors';
 import { mergeCategory } from '@/lib/store/thunks/categories';
@@ -22,11 +22,11 @@ type Props = { id: string; name: string; onCancel: () => void; onMerged: () => v
 export function MergeQuestion({ id, name, onCancel, onMerged }: Props) {
   const { t } = useWords();
   const lookOf = useCategoryLooks();
-  const { busy, problem, submit } = useSubmit();
+  const { busy, message, submit } = useSubmit();
   const ledger = useSelect(selectLedger);
   const others = useSelect(selectCategories).filter((category) => category.id !== id);
   // Read once, so that the preview holds still while the move is saved.
-  const [{ yen, count }] = useState(() => tallyIn(summariseAll(ledger), { categoryId: id }));
+  const [{ yen, count }] = useState(() => tallyOverall(ledger, { categoryId: id }));
   const [intoId, setIntoId] = useState(count ? null : preselectedCategoryId(others, ''));
 
   return (
@@ -45,7 +45,7 @@ export function MergeQuestion({ id, name, onCancel, onMerged }: Props) {
               })}
             </Txt>
           )}
-          <Remark>{problem && t(`problem.${problem}`)}</Remark>
+          <Remark>{message}</Remark>
         </>
       }
       confirm={{

@@ -8,6 +8,7 @@ import { Invitation } from '@/components/ui/Invitation';
 import { layout } from '@/components/ui/layout';
 import { goBack, openGoalForm, openRecord, openShare } from '@/hooks/navigation';
 import { useSelect, useSend } from '@/hooks/useStore';
+import { goalTitle } from '@/lib/domain/goals';
 import { useWords } from '@/lib/i18n/useWords';
 import { selectGoal } from '@/lib/store/selectors';
 import { orToast } from '@/lib/store/thunks/commit';
@@ -24,7 +25,7 @@ export function GoalDetail({ id }: { id: string }) {
 
   return (
     <SkipListPage
-      title={`${goal.emoji} ${goal.name}`}
+      title={goalTitle(goal)}
       list="goal"
       goalId={id}
       onBack={goBack}

@@ -39,7 +39,7 @@ export function GoalForm({ id }: { id?: string }) {
   }));
   const [draft, setDraft] = useState(opened);
   const [checked, setChecked] = useState(false);
-  const { busy, problem, submit } = useSubmit();
+  const { busy, message, submit } = useSubmit();
   const guard = useDiscardGuard(draft.name !== opened.name || draft.target !== opened.target);
   const change = (changes: Partial<typeof draft>) => setDraft({ ...draft, ...changes });
 
@@ -60,7 +60,7 @@ export function GoalForm({ id }: { id?: string }) {
       onBack={goBack}
       footer={
         <Footer saveId="goal-save" busy={busy} onSave={save} onCancel={goBack}>
-          <Remark testID="goal-error">{problem && t(`problem.${problem}`)}</Remark>
+          <Remark testID="goal-error">{message}</Remark>
         </Footer>
       }
     >

@@ -7,7 +7,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { openGoal } from '@/hooks/navigation';
 import { useSelect } from '@/hooks/useStore';
-import { progressOf } from '@/lib/domain/goals';
+import { goalTitle, progressOf } from '@/lib/domain/goals';
 import type { Goal } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
 import { formatDate } from '@/lib/i18n/dates';
@@ -54,7 +54,7 @@ export function GoalSummary({ goal, name }: { goal: Goal; name: string }) {
   return (
     <Card>
       <Tap testID={name} onPress={() => openGoal(goal.id)} style={styles.card}>
-        <Txt kind="heading">{`${goal.emoji} ${goal.name}`}</Txt>
+        <Txt kind="heading">{goalTitle(goal)}</Txt>
         <GoalStanding goal={goal} name={name} />
       </Tap>
     </Card>

@@ -7,6 +7,7 @@ import { useDateWords } from '@/hooks/useDateWords';
 import type { RecordDraft } from '@/hooks/useRecordDraft';
 import { useSelect } from '@/hooks/useStore';
 import { dayOf, shiftDay, type Day, type WallTime } from '@/lib/domain/days';
+import { goalTitle } from '@/lib/domain/goals';
 import { useWords } from '@/lib/i18n/useWords';
 import { DayPicker } from '@/lib/platform/DayPicker';
 import { selectGoal, selectGoals, selectToday } from '@/lib/store/selectors';
@@ -45,7 +46,7 @@ export const DetailsRow = memo(function DetailsRow({
   const day = chosenDay ?? (storedAt ? dayOf(storedAt) : today);
   const yesterday = shiftDay(today, -1);
   const dayLabel = day === today ? t('common.today') : dates.short(day);
-  const goalLabel = goal ? `${goal.emoji} ${goal.name}` : t('record.goal');
+  const goalLabel = goal ? goalTitle(goal) : t('record.goal');
   const isNarrow = useColumnWidth() < 340;
   const toggle = (wanted: Panel) => onPanel(panel === wanted ? 'pad' : wanted);
 

@@ -5,6 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { layout } from '@/components/ui/layout';
 import { Txt } from '@/components/ui/Txt';
 import { useSelect } from '@/hooks/useStore';
+import { goalTitle } from '@/lib/domain/goals';
 import { useWords } from '@/lib/i18n/useWords';
 import { selectGoals } from '@/lib/store/selectors';
 
@@ -31,13 +32,13 @@ export function GoalPanel({ chosenId, keptId, onChoose }: Props) {
           chosen={chosenId === null}
           onPress={() => onChoose(null)}
         />
-        {goals.map(({ id, emoji, name }) => (
+        {goals.map((each) => (
           <Chip
-            key={id}
-            testID={`goal-chip-${id}`}
-            label={`${emoji} ${name}`}
-            chosen={id === chosenId}
-            onPress={() => onChoose(id)}
+            key={each.id}
+            testID={`goal-chip-${each.id}`}
+            label={goalTitle(each)}
+            chosen={each.id === chosenId}
+            onPress={() => onChoose(each.id)}
           />
         ))}
       </View>

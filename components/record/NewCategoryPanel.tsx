@@ -17,7 +17,7 @@ type Props = { onAdded: (id: string) => void; onCancel: () => void };
 
 export function NewCategoryPanel({ onAdded, onCancel }: Props) {
   const { t } = useWords();
-  const { busy, problem, submit, clearProblem } = useSubmit();
+  const { busy, message, submit, clearProblem } = useSubmit();
   const colorKey = useSelect((state) => leastUsedColor(selectCategories(state)));
   const [name, setName] = useState('');
   const add = () => submit(addCategory({ name, colorKey, iconKey: GENERIC_ICON }, onAdded));
@@ -32,7 +32,7 @@ export function NewCategoryPanel({ onAdded, onCancel }: Props) {
         placeholder={t('categories.nameExample')}
         limit={TEXT_LIMITS.categoryName}
         value={name}
-        error={problem && t(`problem.${problem}`)}
+        error={message}
         errorId="category-error"
         submitBehavior="submit"
         onSubmitEditing={add}

@@ -32,7 +32,7 @@ type Props = { params: RecordParams; onTypedText: (typed: boolean) => void; onDo
 export function RecordForm({ params, onTypedText, onDone }: Props) {
   const { t } = useWords();
   const { draft, editing, hasTypedNote, change, pressKey } = useRecordDraft(params);
-  const { busy, problem, submit } = useSubmit();
+  const { busy, message, submit } = useSubmit();
 
   const listedFrom = useSelect(selectListedFrom);
   const [panel, setPanel] = useState<Panel>('pad');
@@ -54,10 +54,7 @@ export function RecordForm({ params, onTypedText, onDone }: Props) {
   }
 
   const save = () => saveWith(editing ? editSkip(refOf(editing), fields) : recordSkip(fields));
-  const error =
-    (hint && t(`record.${hint}`)) ||
-    (!noteFits && t('record.noteTooLong')) ||
-    (problem && t(`problem.${problem}`));
+  const error = (hint && t(`record.${hint}`)) || (!noteFits && t('record.noteTooLong')) || message;
 
   return (
     <>

@@ -18,13 +18,13 @@ function EraseQuestion({
   onClose,
 }: Omit<Props, 'label'> & { onClose: () => void }) {
   const { t } = useWords();
-  const { busy, problem, submit } = useSubmit();
+  const { busy, message, submit } = useSubmit();
   return (
     <Question
       title={t('backup.eraseTitle')}
       body={t('backup.eraseBody')}
       onCancel={onClose}
-      outcome={<Remark>{problem && t(`problem.${problem}`)}</Remark>}
+      outcome={<Remark>{message}</Remark>}
       confirm={{
         label: t('common.delete'),
         testID: 'erase-confirm',

@@ -40,7 +40,7 @@ function Contents({ label, book, testID }: { label: string; book: Book | null; t
 
 function ReplaceQuestion({ book, onClose }: { book: Book; onClose: () => void }) {
   const { t } = useWords();
-  const { busy, problem, submit } = useSubmit();
+  const { busy, message, submit } = useSubmit();
   const current = useSelect((state) =>
     state.session.phase === 'ready' ? selectBook(state) : null,
   );
@@ -49,7 +49,7 @@ function ReplaceQuestion({ book, onClose }: { book: Book; onClose: () => void })
       title={t('backup.replaceTitle')}
       body={t('backup.replaceBody')}
       onCancel={onClose}
-      outcome={<Remark testID="backup-error">{problem && t(`problem.${problem}`)}</Remark>}
+      outcome={<Remark testID="backup-error">{message}</Remark>}
       confirm={{
         label: t('backup.replace'),
         testID: 'backup-confirm',

@@ -24,7 +24,7 @@ export function ShareSheet({ params }: { params: ShareParams }) {
   const { t } = useWords();
   const words = useCardWords(params);
   const card = useRef<View>(null);
-  const { busy, problem, submit } = useSubmit();
+  const { busy, message, submit } = useSubmit();
   const [hidesAmounts, setHidesAmounts] = useState(false);
   const [hidesTotal, setHidesTotal] = useState(false);
   if (!words) return <MissingScreen />;
@@ -58,7 +58,7 @@ export function ShareSheet({ params }: { params: ShareParams }) {
       </ScrollView>
       <View style={layout.stack}>
         <Remark centred testID="share-error">
-          {problem && t(`problem.${problem}`)}
+          {message}
         </Remark>
         <ActionButton
           testID="share-send"

@@ -5,7 +5,7 @@ import { useSelect } from '@/hooks/useStore';
 import type { ColorKey } from '@/lib/domain/appearance';
 import { badgeRule } from '@/lib/domain/badges';
 import { monthOf } from '@/lib/domain/days';
-import { progressOf } from '@/lib/domain/goals';
+import { goalTitle, progressOf } from '@/lib/domain/goals';
 import { findSkip } from '@/lib/domain/ledger';
 import { formatYen } from '@/lib/domain/money';
 import { summariseAll, tallyOn } from '@/lib/domain/totals';
@@ -67,7 +67,7 @@ export function useCardWords({
   return {
     icon: 'flag-variant',
     colorKey: 'teal',
-    caption: `${goal.emoji} ${goal.name}`,
+    caption: goalTitle(goal),
     headline: `${percent}%`,
     total: t('goals.savedOf', { saved: formatYen(savedYen), target: formatYen(goal.targetYen) }),
     percent,

@@ -19,14 +19,16 @@ export function RecoveryScreen({ reason }: { reason: FaultReason }) {
   const { t } = useWords();
   const send = useSend();
   const [retried, setRetried] = useState(false);
+  const [attempts, setAttempts] = useState(0);
 
   const [survey, setSurvey] = useState<{ count: number; isWhole: boolean }>();
-  useEffect(() => void send(surveyRescue()).then(setSurvey), [send, retried]);
+  useEffect(() => void send(surveyRescue()).then(setSurvey), [send, attempts]);
 
   async function retry() {
     setRetried(false);
     await send(reloadSaved());
     setRetried(true);
+    setAttempts((count) => count + 1);
   }
 
   return (

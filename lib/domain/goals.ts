@@ -1,15 +1,17 @@
 import type { Instant } from './days';
 import type { Goal, Ledger } from './model';
 import { MAX_TARGET } from './money';
-import { summariseAll, tallyIn } from './totals';
+import { tallyOverall } from './totals';
 import type { NumberRule } from './typedNumbers';
 
 export const TARGET_RULE: NumberRule = { min: 1, max: MAX_TARGET, decimals: 0 };
 
 export type GoalFields = Pick<Goal, 'name' | 'emoji' | 'targetYen' | 'deadline' | 'isDefault'>;
 
+export const goalTitle = ({ emoji, name }: Goal): string => `${emoji} ${name}`;
+
 export function progressOf(goal: Goal, ledger: Ledger) {
-  const savedYen = tallyIn(summariseAll(ledger), { goalId: goal.id }).yen;
+  const savedYen = tallyOverall(ledger, { goalId: goal.id }).yen;
   return {
     savedYen,
     leftYen: Math.max(goal.targetYen - savedYen, 0),

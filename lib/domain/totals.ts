@@ -91,6 +91,9 @@ export function tallyIn(summary: Summary | undefined, { categoryId, goalId }: Sc
   return summary ?? NO_TALLY;
 }
 
+export const tallyOverall = (ledger: Ledger, scope: Scope): Tally =>
+  tallyIn(summariseAll(ledger), scope);
+
 /** The tally of one day (`2027-01-06`) or one month (`2027-01`). */
 export function tallyOn(ledger: Ledger, dayOrMonth: string, scope?: Scope): Tally {
   const month = monthOf(dayOrMonth);
