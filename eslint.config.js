@@ -9,6 +9,7 @@ const forbid = (target, ...from) => ({ target, from });
 const layers = [
   forbid('./components', './app'),
   forbid('./components/ui', './lib/store'),
+  { target: './components/!(shell)/**', from: './components/shell' },
   forbid('./hooks', './app', './components'),
   forbid('./lib', './app', './components', './hooks'),
   forbid(['./lib/platform', './lib/theme', './lib/i18n'], './lib/store'),
@@ -25,6 +26,11 @@ const unfitForHermes = [
   { object: 'Intl', property: 'Segmenter' },
   { object: 'Intl', property: 'NumberFormat' },
 ].map((entry) => ({ ...entry, message: 'Missing, incomplete or very slow in Hermes.' }));
+
+const unguardedControls = [
+  { name: 'react-native', importNames: ['Pressable', 'TouchableOpacity', 'Button', 'Modal'] },
+  { name: 'react-native-paper', allowImportNames: ['PaperProvider', 'ProgressBar'] },
+].map((entry) => ({ ...entry, message: 'Use components/ui, which guards against double taps.' }));
 
 const clockReads = [
   "NewExpression[callee.name='Date'][arguments.length=0]",
@@ -65,6 +71,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
+  },
+  {
+    files: ['{app,components}/**'],
+    ignores: ['components/ui/**', ...tests],
+    rules: { 'no-restricted-imports': ['error', { paths: unguardedControls }] },
   },
   { files: ['lib/platform/clock.ts'], rules: { 'no-restricted-syntax': 'off' } },
   {

@@ -1,1 +1,1 @@
-export { InsightScreen as default } from '@/components/categories/InsightScreen';
+export { BreakdownScreen as default } from '@/components/categories/BreakdownScreen';

@@ -1,7 +1,7 @@
 import { GoalForm } from '@/components/goals/GoalForm';
-import { useTextParams } from '@/hooks/useTextParams';
+import { useRouteParams } from '@/hooks/useRouteParams';
 
 export default function GoalFormRoute() {
-  const { id } = useTextParams<'id'>();
+  const { id } = useRouteParams<'id'>();
   return <GoalForm key={id} id={id} />;
 }

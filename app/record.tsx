@@ -1,7 +1,7 @@
 import { RecordSheet } from '@/components/record/RecordSheet';
 import type { RecordParams } from '@/hooks/useRecordDraft';
-import { useTextParams } from '@/hooks/useTextParams';
+import { useRouteParams } from '@/hooks/useRouteParams';
 
 export default function RecordRoute() {
-  return <RecordSheet params={useTextParams<keyof RecordParams>()} />;
+  return <RecordSheet params={useRouteParams<keyof RecordParams>()} />;
 }

@@ -1,7 +1,7 @@
 import { ShareSheet } from '@/components/share/ShareSheet';
-import type { ShareParams } from '@/components/share/useCardWords';
-import { useTextParams } from '@/hooks/useTextParams';
+import type { ShareParams } from '@/components/share/useCardText';
+import { useRouteParams } from '@/hooks/useRouteParams';
 
 export default function ShareRoute() {
-  return <ShareSheet params={useTextParams<keyof ShareParams>()} />;
+  return <ShareSheet params={useRouteParams<keyof ShareParams>()} />;
 }

@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 
 import { TARGET_RULE } from '@/lib/domain/goals';
 import { AMOUNT_RULE, DEFAULT_YEARS, RATE_RULE, YEARS_RULE } from '@/lib/domain/growth';
-import { readNumber, type Typed } from '@/lib/domain/typedNumbers';
+import { parseNumber, type ParsedNumber } from '@/lib/domain/parseNumber';
 import { selectSettings } from '@/lib/store/selectors';
 
-import { useSelect } from './useStore';
+import { useAppSelector } from './store';
 
 const TYPING_PAUSE_MS = 80;
 
@@ -25,13 +25,13 @@ export type CalculatorInput = {
   name: InputName;
   text: string;
   /** What results are computed from. It trails `text` by a pause in typing. */
-  read: Typed;
+  read: ParsedNumber;
   type: (text: string) => void;
   choose: (value: number) => void;
 };
 
 export function useCalculatorInputs(): Record<InputName, CalculatorInput> {
-  const defaultRate = useSelect((state) => selectSettings(state).calcDefaultRate);
+  const defaultRate = useAppSelector((state) => selectSettings(state).calcDefaultRate);
   const [typed, setTyped] = useState<Texts>({});
   const [settled, setSettled] = useState<Texts>({});
   const [settleSoon] = useState(() => debounce(setSettled, TYPING_PAUSE_MS));
@@ -45,7 +45,7 @@ export function useCalculatorInputs(): Record<InputName, CalculatorInput> {
   const input = (name: InputName, example: string): CalculatorInput => ({
     name,
     text: typed[name] ?? example,
-    read: readNumber(settled[name] ?? example, INPUT_RULES[name]),
+    read: parseNumber(settled[name] ?? example, INPUT_RULES[name]),
     type: (text) => setTyped((old) => ({ ...old, [name]: text })),
     choose: (value) => {
       for (const set of [setTyped, setSettled]) set((old) => ({ ...old, [name]: String(value) }));

@@ -8,29 +8,27 @@ import { goBack } from './navigation';
 
 export type DiscardGuard = ReturnType<typeof useDiscardGuard>;
 
-/** Holds back every way out of a screen with typed text until the user agrees to lose it. */
-export function useDiscardGuard(hasTypedText: boolean) {
+/** Holds back every way out of a changed form until the user agrees to lose the changes. */
+export function useDiscardGuard(isDirty: boolean) {
   const navigation = useNavigation();
-  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
+  const [lockedCount, setHeldBack] = useState<NavigationAction | null>(null);
   const released = useRef(false);
 
-  usePreventRemove(hasTypedText, ({ data }) => {
+  usePreventRemove(isDirty, ({ data }) => {
     if (released.current) navigation.dispatch(data.action);
     else setHeldBack(data.action);
   });
 
-  useFocusEffect(
-    useCallback(() => (hasTypedText ? holdBrowserBack(goBack) : undefined), [hasTypedText]),
-  );
+  useFocusEffect(useCallback(() => (isDirty ? holdBrowserBack(goBack) : undefined), [isDirty]));
 
   return {
-    asking: heldBack !== null,
+    asking: lockedCount !== null,
     stay: () => setHeldBack(null),
     discard: () => {
       released.current = true;
-      if (heldBack) navigation.dispatch(heldBack);
+      if (lockedCount) navigation.dispatch(lockedCount);
     },
-    /** Leaves without asking, once the text is saved. */
+    /** Leaves without asking, once the changes are saved. */
     leave: () => {
       released.current = true;
       goBack();

@@ -1,12 +1,12 @@
 import { historyFiltered, type HistoryFilter } from '@/lib/store/sessionSlice';
 
 import { openTab } from './navigation';
-import { useSend } from './useStore';
+import { useAppDispatch } from './store';
 
 export function useOpenHistory() {
-  const send = useSend();
+  const dispatch = useAppDispatch();
   return (filter: Partial<HistoryFilter>) => {
-    send(historyFiltered({ period: null, categoryId: null, ...filter }));
+    dispatch(historyFiltered({ period: null, categoryId: null, ...filter }));
     openTab('/history');
   };
 }

@@ -3,14 +3,14 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Product } from '@/lib/platform/billing/billing';
 import { billingKind, buyPro, fetchProduct, restorePro } from '@/lib/store/thunks/pro';
 
-import { useSend } from './useStore';
+import { useAppDispatch } from './store';
 
 type Step = 'price' | 'buy' | 'restore';
 type Status = { step: Step; result: 'running' | 'quiet' | 'pending' | 'nothing' | 'error' };
 
 export function usePaywall() {
-  const send = useSend();
-  const [kind] = useState(() => send(billingKind()));
+  const dispatch = useAppDispatch();
+  const [kind] = useState(() => dispatch(billingKind()));
   const [product, setProduct] = useState<Product>();
   const [status, setStatus] = useState<Status>({
     step: 'price',
@@ -19,7 +19,7 @@ export function usePaywall() {
   const paying = useRef(false);
 
   const loadPrice = () =>
-    send(fetchProduct()).then((found) => {
+    dispatch(fetchProduct()).then((found) => {
       setProduct(found);
       setStatus((old) =>
         old.step === 'price' ? { step: 'price', result: found ? 'quiet' : 'error' } : old,
@@ -36,7 +36,7 @@ export function usePaywall() {
     setStatus({ step, result: 'running' });
     if (step === 'price') return loadPrice();
     paying.current = true;
-    const outcome = await (step === 'buy' ? send(buyPro()) : send(restorePro()));
+    const outcome = await (step === 'buy' ? dispatch(buyPro()) : dispatch(restorePro()));
     paying.current = false;
     const needsWords = outcome === 'pending' || outcome === 'nothing' || outcome === 'error';
     setStatus({ step, result: needsWords ? outcome : 'quiet' });

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { progressOf } from '@/lib/domain/goals';
-import { monthlyToReach, planFor, type Frequency, type Plan } from '@/lib/domain/growth';
+import { monthlyToReach, createPlan, type Frequency, type Plan } from '@/lib/domain/growth';
 import { paceOn } from '@/lib/domain/pace';
 import { tallyOverall } from '@/lib/domain/totals';
 import { selectCategory, selectGoals, selectLedger, selectToday } from '@/lib/store/selectors';
 
+import { useAppSelector } from './store';
 import { useCalculatorInputs } from './useCalculatorInputs';
-import { useSelect } from './useStore';
 
 export type Projection = ReturnType<typeof useProjection>;
 
@@ -21,13 +21,13 @@ export function useProjection() {
     fromSaved: false,
     goalId: null,
   });
-  const mode = useSelect((state) => state.session.calculatorView.mode);
-  const categoryId = useSelect(
+  const mode = useAppSelector((state) => state.session.calculatorView.mode);
+  const categoryId = useAppSelector(
     (state) => selectCategory(state, state.session.calculatorView.categoryId)?.id ?? null,
   );
-  const ledger = useSelect(selectLedger);
-  const today = useSelect(selectToday);
-  const goals = useSelect(selectGoals).filter(({ status }) => status === 'active');
+  const ledger = useAppSelector(selectLedger);
+  const today = useAppSelector(selectToday);
+  const goals = useAppSelector(selectGoals).filter(({ status }) => status === 'active');
 
   const rate = inputs.rate.read.value;
   const years = inputs.years.read.value;
@@ -39,12 +39,12 @@ export function useProjection() {
   function planOfMode(): Plan | null {
     if (rate === undefined || years === undefined) return null;
     const amount = inputs.amount.read.value;
-    if (mode === 'purchase') return amount ? planFor(amount, choices.frequency, rate) : null;
+    if (mode === 'purchase') return amount ? createPlan(amount, choices.frequency, rate) : null;
     if (mode === 'target')
-      return targetYen ? planFor(monthlyToReach(targetYen, rate, years), 'monthly', rate) : null;
+      return targetYen ? createPlan(monthlyToReach(targetYen, rate, years), 'monthly', rate) : null;
     if (pace.monthlyYen === null) return null;
     return {
-      ...planFor(pace.monthlyYen, 'monthly', rate),
+      ...createPlan(pace.monthlyYen, 'monthly', rate),
       startYen: choices.fromSaved ? savedYen : 0,
     };
   }

@@ -4,13 +4,13 @@ import { preselectedCategoryId, visibleCategories } from '@/lib/domain/categorie
 import { preselectedGoalId } from '@/lib/domain/goals';
 import { AMOUNT_RULE } from '@/lib/domain/growth';
 import { findSkip } from '@/lib/domain/ledger';
-import type { Book, Skip } from '@/lib/domain/model';
-import { afterPadKey, type PadKey } from '@/lib/domain/money';
-import { readNumber } from '@/lib/domain/typedNumbers';
-import { selectBook } from '@/lib/store/selectors';
+import type { UserData, Skip } from '@/lib/domain/model';
+import { applyPadKey, type PadKey } from '@/lib/domain/money';
+import { parseNumber } from '@/lib/domain/parseNumber';
+import { selectUserData } from '@/lib/store/selectors';
 import type { SkipDraft } from '@/lib/store/thunks/skips';
 
-import { useSend } from './useStore';
+import { useAppDispatch } from './store';
 
 export type RecordParams = Partial<
   Record<'id' | 'like' | 'month' | 'amount' | 'category' | 'goal', string>
@@ -22,7 +22,7 @@ export type RecordDraft = Omit<SkipDraft, 'note'> & {
 
 /** Where the sheet starts. A parameter that makes no sense is ignored. */
 function opening(
-  { ledger, categories, goals, settings }: Book,
+  { ledger, categories, goals, settings }: UserData,
   params: RecordParams,
 ): { editing?: Skip; draft: RecordDraft } {
   const { id = '', like = '', month = '', amount = '', category, goal } = params;
@@ -32,7 +32,7 @@ function opening(
   return {
     editing,
     draft: {
-      amountYen: editing?.amountYen ?? readNumber(amount, AMOUNT_RULE).value ?? 0,
+      amountYen: editing?.amountYen ?? parseNumber(amount, AMOUNT_RULE).value ?? 0,
       categoryId:
         editing?.categoryId ??
         preselectedCategoryId(categories, linked?.id ?? settings.lastCategoryId),
@@ -45,9 +45,11 @@ function opening(
 }
 
 export function useRecordDraft(params: RecordParams) {
-  const send = useSend();
+  const dispatch = useAppDispatch();
   // Read once: the sheet must not follow the store while it saves or deletes.
-  const [opened] = useState(() => send((_, getState) => opening(selectBook(getState()), params)));
+  const [opened] = useState(() =>
+    dispatch((_, getState) => opening(selectUserData(getState()), params)),
+  );
   const [draft, setDraft] = useState(opened.draft);
 
   const change = (changes: Partial<RecordDraft>) =>
@@ -55,7 +57,7 @@ export function useRecordDraft(params: RecordParams) {
 
   const pressKey = (key: PadKey) =>
     setDraft((old) => {
-      const amountYen = afterPadKey(old.amountYen, key);
+      const amountYen = applyPadKey(old.amountYen, key);
       return amountYen === null
         ? { ...old, hint: 'tooManyDigits' }
         : { ...old, amountYen, hint: null };

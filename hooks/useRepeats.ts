@@ -4,20 +4,20 @@ import { useCallback, useState } from 'react';
 import { learnRepeats, repeatKey } from '@/lib/domain/habits';
 import { selectLedger, selectToday, selectVisibleCategories } from '@/lib/store/selectors';
 
-import { useSelect, useSend } from './useStore';
+import { useAppSelector, useAppDispatch } from './store';
 
 export function useRepeats() {
-  const send = useSend();
-  const today = useSelect(selectToday);
-  const categories = useSelect(selectVisibleCategories);
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const categories = useAppSelector(selectVisibleCategories);
 
   // Learned when Home comes into view, not after each tap, so chips never move under a finger.
   const learn = useCallback(
     () =>
-      send((_, getState) =>
+      dispatch((_, getState) =>
         learnRepeats(selectLedger(getState()), today, new Set(categories.map(({ id }) => id))),
       ),
-    [send, today, categories],
+    [dispatch, today, categories],
   );
   const [repeats, setRepeats] = useState(learn);
   useFocusEffect(

@@ -1,18 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useWords } from '@/lib/i18n/useWords';
-import type { Problem } from '@/lib/store/notices';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import type { ErrorCode } from '@/lib/store/notices';
 import { toastShown } from '@/lib/store/sessionSlice';
-import type { Change } from '@/lib/store/thunks/commit';
+import type { WriteThunk } from '@/lib/store/thunks/commit';
 
-import { useSend } from './useStore';
+import { useAppDispatch } from './store';
 
 /** Runs one change at a time for a form, and holds the reason when it fails. */
 export function useSubmit() {
-  const { t } = useWords();
-  const send = useSend();
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [busy, setBusy] = useState(false);
-  const [problem, setProblem] = useState<Problem | null>(null);
+  const [error, setProblem] = useState<ErrorCode | null>(null);
   // State would arrive too late to stop the second of two quick taps.
   const running = useRef(false);
   const mounted = useRef(false);
@@ -25,14 +25,14 @@ export function useSubmit() {
   }, []);
 
   /** With `finish` the form is done once it succeeds, and takes no further submit. */
-  async function submit(change: Change, finish?: () => void) {
+  async function submit(change: WriteThunk, finish?: () => void) {
     if (running.current) return;
     running.current = true;
     setBusy(true);
-    const failed = await send(change);
+    const failed = await dispatch(change);
     if (!mounted.current) {
       // The form was closed while it waited, so a failure needs another place to show.
-      if (failed) send(toastShown({ notice: { kind: 'problem', problem: failed } }));
+      if (failed) dispatch(toastShown({ notice: { kind: 'error', error: failed } }));
     } else if (finish && !failed) finish();
     else {
       running.current = false;
@@ -41,6 +41,6 @@ export function useSubmit() {
     }
   }
 
-  const message = problem && t(`problem.${problem}`);
-  return { busy, problem, message, submit, clearProblem: () => setProblem(null) };
+  const message = error && t(`error.${error}`);
+  return { busy, error, message, submit, clearError: () => setProblem(null) };
 }

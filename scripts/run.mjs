@@ -6,7 +6,8 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { ensureChromium } from './chromium.mjs';
 
 const [task, ...extra] = process.argv.slice(2);
-const passedOn = extra.map((word) => JSON.stringify(word)).join(' ');
+const quoted = (words) => words.map((word) => JSON.stringify(word)).join(' ');
+const passedOn = quoted(extra);
 
 function run(command, env = {}) {
   console.log(`\n> ${command}`);
@@ -55,18 +56,28 @@ const tasks = {
   start: () => run(`npx expo start --web ${passedOn}`),
   build: () => exportRelease('--platform all'),
   'build:preview': exportPreview,
-  async test() {
-    await ensureChromium();
-    run('npx prettier --check .');
-    run('npx eslint . --max-warnings 0');
+  lint() {
+    // Paths among the arguments narrow both checks. Flags go to ESLint.
+    const paths = quoted(extra.filter((word) => existsSync(word)));
+    run(`npx prettier --check --cache --ignore-unknown ${paths || '.'}`);
+    run(`npx eslint --max-warnings 0 ${passedOn}`);
+  },
+  typecheck() {
     // Writes the route types that tsc checks links against.
     run('npx expo customize tsconfig.json');
-    run('npx tsc');
-    run('npx jest');
+    run(`npx tsc ${passedOn}`);
+  },
+  'test:unit': () => run(`npx jest ${passedOn}`),
+  async 'test:e2e'() {
+    await ensureChromium();
     exportPreview();
     exportRelease('--platform web');
-    run('npx playwright test');
+    run(`npx playwright test ${passedOn}`);
   },
+  async test() {
+    for (const step of ['lint', 'typecheck', 'test:unit', 'test:e2e']) await tasks[step]();
+  },
+  icons: () => run('node scripts/iconFont.mjs'),
   async bench() {
     await ensureChromium();
     await runInNode('bench/store.ts', '--jitless --no-expose-wasm --expose-gc');

@@ -62,7 +62,7 @@ export const actionLists = fc.array(
 /** Resolves to the change that the action should have made to the all-time total. */
 export async function perform(app, { kind, a, b, yen, text: words }) {
   const pick = (list, index) => list[index % list.length];
-  const { categories, goals } = app.book();
+  const { categories, goals } = app.userData();
   const [category, other] = [pick(categories, a), pick(categories, b)];
   const skip = pick(app.skips(), a);
   const toast = pick(app.session().toasts, a);
@@ -79,31 +79,31 @@ export async function perform(app, { kind, a, b, yen, text: words }) {
     case 'record':
       return worth(app.record(yen, draft), yen);
     case 'edit':
-      return skip ? worth(app.send(editSkip(refOf(skip), draft)), yen - skip.amountYen) : 0;
+      return skip ? worth(app.dispatch(editSkip(refOf(skip), draft)), yen - skip.amountYen) : 0;
     case 'delete':
-      return skip ? worth(app.send(deleteSkip(refOf(skip))), -skip.amountYen) : 0;
+      return skip ? worth(app.dispatch(deleteSkip(refOf(skip))), -skip.amountYen) : 0;
     case 'undo': {
       if (!toast) return 0;
       const { kind: was, skip: subject, previous } = toast.notice;
       const amount = subject?.amountYen;
       return worth(
-        app.send(undo(toast.id)),
+        app.dispatch(undo(toast.id)),
         { recorded: -amount, deleted: amount, edited: previous?.amountYen - amount }[was],
       );
     }
     case 'add':
-      return worth(app.send(addCategory({ name: words, iconKey: 'taxi', colorKey: 'green' })));
+      return worth(app.dispatch(addCategory({ name: words, iconKey: 'taxi', colorKey: 'green' })));
     case 'rename':
-      return worth(app.send(editCategory(category.id, { name: words })));
+      return worth(app.dispatch(editCategory(category.id, { name: words })));
     case 'hide':
-      return worth(app.send(editCategory(category.id, { hidden: !category.hidden })));
+      return worth(app.dispatch(editCategory(category.id, { hidden: !category.hidden })));
     case 'move':
-      return worth(app.send(moveCategory(category.id, b % 9)));
+      return worth(app.dispatch(moveCategory(category.id, b % 9)));
     case 'merge':
-      return worth(app.send(mergeCategory(category.id, other.id)));
+      return worth(app.dispatch(mergeCategory(category.id, other.id)));
     case 'goal':
       return worth(
-        app.send(
+        app.dispatch(
           saveGoal(
             { name: words, emoji: '🎯', targetYen: yen, deadline: null, isDefault: b % 2 === 0 },
             a % 2 ? pick(goals, a)?.id : undefined,
@@ -111,13 +111,15 @@ export async function perform(app, { kind, a, b, yen, text: words }) {
         ),
       );
     case 'archive':
-      return goals.length ? worth(app.send(setGoalArchived(pick(goals, a).id, b % 2 === 0))) : 0;
+      return goals.length
+        ? worth(app.dispatch(setGoalArchived(pick(goals, a).id, b % 2 === 0)))
+        : 0;
   }
 }
 
 /** The rules that hold in every state, checked the slow way from the records themselves. */
 export function expectSound(app) {
-  const { categories, goals, settings } = app.book();
+  const { categories, goals, settings } = app.userData();
   const skips = app.skips();
   const categoryIds = categories.map(({ id }) => id);
   expect(new Set(skips.map(({ id }) => id)).size).toBe(skips.length);
@@ -130,10 +132,10 @@ export function expectSound(app) {
   expect(categories.map(({ sortOrder }) => sortOrder)).toEqual(categories.map((_, index) => index));
   expect(goals.filter(({ isDefault }) => isDefault).length).toBeLessThanOrEqual(1);
   for (const goal of goals.filter(({ status }) => status !== 'archived')) {
-    const saved = skips.reduce(
+    const persisted = skips.reduce(
       (sum, skip) => sum + (skip.goalId === goal.id ? skip.amountYen : 0),
       0,
     );
-    expect(goal.status).toBe(saved >= goal.targetYen ? 'achieved' : 'active');
+    expect(goal.status).toBe(persisted >= goal.targetYen ? 'achieved' : 'active');
   }
 }

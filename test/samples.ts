@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { freshBook, settle } from '@/lib/domain/book';
+import { initialUserData, updateGoalsAndBadges } from '@/lib/domain/userData';
 import { shiftDay } from '@/lib/domain/days';
 import { ledgerOf } from '@/lib/domain/ledger';
-import { openVault } from '@/lib/store/storage/vault';
+import { createStorageEngine } from '@/lib/store/storage/storageEngine';
 
 import { fakeStorage } from './fakeStorage';
 
@@ -50,7 +50,7 @@ export const goalOf = (fields = {}) => ({
 
 /** The built-ins, followed by `count` of the user's own. */
 export function withOwnCategories(count, nameOf = (index) => `Own ${index}`) {
-  const { categories } = freshBook();
+  const { categories } = initialUserData();
   const own = Array.from({ length: count }, (_, index) => ({
     id: `own-${index}`,
     name: nameOf(index),
@@ -63,23 +63,23 @@ export function withOwnCategories(count, nameOf = (index) => `Own ${index}`) {
   return [...categories, ...own];
 }
 
-export function bookOf({ skips = [], settings = {}, today = TODAY, ...details } = {}) {
-  const fresh = freshBook();
-  const book = {
+export function userDataOf({ skips = [], settings = {}, today = TODAY, ...details } = {}) {
+  const fresh = initialUserData();
+  const userData = {
     ...fresh,
     ...details,
     ledger: ledgerOf(skips),
     settings: { ...fresh.settings, ...settings },
   };
-  return settle(book, momentAt(`${today}T12:00:00`));
+  return updateGoalsAndBadges(userData, momentAt(`${today}T12:00:00`));
 }
 
 /** The rows that the app would have stored for this data. */
 export async function storedRows({ entitlement = null, ...data } = {}) {
   const storage = fakeStorage();
-  await openVault(storage, randomUUID).overwrite({
-    book: bookOf(data),
-    install: { entitlement, lastExportAt: null },
+  await createStorageEngine(storage, randomUUID).overwrite({
+    userData: userDataOf(data),
+    device: { entitlement, lastExportAt: null },
   });
   return storage.rows;
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { allSkips } from '@/lib/domain/ledger';
 import { testBilling } from '@/lib/platform/billing/testBilling';
 import { localDiagnostics } from '@/lib/platform/diagnostics';
-import { startStore } from '@/lib/store/store';
+import { createAppStore } from '@/lib/store/store';
 import { recordSkip } from '@/lib/store/thunks/skips';
 import { undo } from '@/lib/store/thunks/undo';
 
@@ -21,7 +21,7 @@ export async function launch({
   storage ??= fakeStorage(platform, data && (await storedRows(data)));
   const world = { now, online: true, picked: null, shared: [], billing: null };
   const diagnostics = localDiagnostics();
-  const { store, opened } = startStore(
+  const { store, opened } = createAppStore(
     {
       storage,
       diagnostics,
@@ -42,12 +42,12 @@ export async function launch({
     world,
     storage,
     diagnostics,
-    send: store.dispatch,
+    dispatch: store.dispatch,
     select: (selector) => selector(store.getState()),
     session: () => store.getState().session,
-    book: () => store.getState().saved.book,
-    install: () => store.getState().saved.install,
-    skips: () => allSkips(app.book().ledger),
+    userData: () => store.getState().persisted.userData,
+    device: () => store.getState().persisted.device,
+    skips: () => allSkips(app.userData().ledger),
     record: (amountYen, fields = {}) =>
       store.dispatch(
         recordSkip({

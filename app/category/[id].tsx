@@ -1,7 +1,7 @@
 import { CategoryDetail } from '@/components/categories/CategoryDetail';
-import { useTextParams } from '@/hooks/useTextParams';
+import { useRouteParams } from '@/hooks/useRouteParams';
 
 export default function CategoryDetailRoute() {
-  const { id = '' } = useTextParams<'id'>();
+  const { id = '' } = useRouteParams<'id'>();
   return <CategoryDetail key={id} id={id} />;
 }

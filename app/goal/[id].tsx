@@ -1,7 +1,7 @@
 import { GoalDetail } from '@/components/goals/GoalDetail';
-import { useTextParams } from '@/hooks/useTextParams';
+import { useRouteParams } from '@/hooks/useRouteParams';
 
 export default function GoalDetailRoute() {
-  const { id = '' } = useTextParams<'id'>();
+  const { id = '' } = useRouteParams<'id'>();
   return <GoalDetail key={id} id={id} />;
 }

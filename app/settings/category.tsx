@@ -1,7 +1,7 @@
 import { CategoryForm } from '@/components/categories/CategoryForm';
-import { useTextParams } from '@/hooks/useTextParams';
+import { useRouteParams } from '@/hooks/useRouteParams';
 
 export default function CategoryFormRoute() {
-  const { id } = useTextParams<'id'>();
+  const { id } = useRouteParams<'id'>();
   return <CategoryForm key={id} id={id} />;
 }

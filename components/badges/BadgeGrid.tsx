@@ -1,66 +1,66 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { IconDisc } from '@/components/ui/Icon';
+import { IconAvatar } from '@/components/ui/Icon';
 import { Page } from '@/components/ui/Page';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { goBack, openShare } from '@/hooks/navigation';
-import { useSelect } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/store';
 import { badgeRule } from '@/lib/domain/badges';
 import { BADGE_KEYS, type BadgeKey } from '@/lib/domain/model';
-import { badgeWords } from '@/lib/i18n/badgeWords';
-import { useWords } from '@/lib/i18n/useWords';
-import { selectBook } from '@/lib/store/selectors';
+import { badgeText } from '@/lib/i18n/badgeText';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import { selectUserData } from '@/lib/store/selectors';
 import { categoryColor } from '@/lib/theme/palette';
 import { GAP } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
-import { BADGE_LOOKS } from './badgeLooks';
+import { BADGE_STYLES } from './badgeStyles';
 
 function BadgeTile({ badge, earned }: { badge: BadgeKey; earned: boolean }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { dark, muted } = usePalette();
-  const { icon, colorKey } = BADGE_LOOKS[badgeRule(badge).kind];
-  const { title, rule } = badgeWords(t, badge);
+  const { icon, colorKey } = BADGE_STYLES[badgeRule(badge).kind];
+  const { title, rule } = badgeText(t, badge);
   return (
     <Card style={[styles.tile, !earned && styles.locked]}>
-      <Tap
+      <Touchable
         testID={`badge-${badge}`}
         disabled={!earned}
         onPress={() => openShare({ badge })}
         style={styles.content}
       >
-        <IconDisc
+        <IconAvatar
           name={earned ? icon : 'lock-outline'}
           color={earned ? categoryColor(colorKey, dark) : muted}
           size={48}
         />
-        <Txt kind="label" ink={earned ? 'text' : 'muted'} centred>
+        <Text variant="labelLarge" color={earned ? 'text' : 'muted'} centered>
           {title}
-        </Txt>
-        <Txt kind="detail" ink="muted" centred style={styles.rule}>
+        </Text>
+        <Text variant="bodySmall" color="muted" centered style={styles.rule}>
           {rule}
-        </Txt>
-        <Txt kind="tiny" ink={earned ? 'money' : 'muted'} centred>
+        </Text>
+        <Text variant="labelSmall" color={earned ? 'money' : 'muted'} centered>
           {t(earned ? 'badges.earned' : 'badges.locked')}
-        </Txt>
-      </Tap>
+        </Text>
+      </Touchable>
     </Card>
   );
 }
 
 export function BadgeGrid() {
-  const { t } = useWords();
-  const awards = useSelect((state) => selectBook(state).badgeAwards);
+  const { t } = useTranslation();
+  const awards = useAppSelector((state) => selectUserData(state).badgeAwards);
   return (
     <Page title={t('badges.title')} onBack={goBack}>
-      <Txt ink="muted" centred>
+      <Text color="muted" centered>
         {t(awards.length ? 'badges.progress' : 'badges.noneYet', {
           earned: awards.length,
           all: BADGE_KEYS.length,
         })}
-      </Txt>
+      </Text>
       <View style={styles.grid}>
         {BADGE_KEYS.map((badge) => (
           <BadgeTile

@@ -1,16 +1,16 @@
-import { ActionButton } from '@/components/ui/ActionButton';
-import { Page } from '@/components/ui/Page';
-import { Pills } from '@/components/ui/Pills';
-import { Txt } from '@/components/ui/Txt';
+import { Button } from '@/components/ui/Button';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TabPage } from '@/components/ui/TabPage';
+import { Text } from '@/components/ui/Text';
 import { openRecord } from '@/hooks/navigation';
+import { useAppDispatch } from '@/hooks/store';
 import { useProjection } from '@/hooks/useProjection';
-import { useSend } from '@/hooks/useStore';
 import { AMOUNT_RULE, growthCurve } from '@/lib/domain/growth';
-import { readNumber } from '@/lib/domain/typedNumbers';
-import { useWords } from '@/lib/i18n/useWords';
+import { parseNumber } from '@/lib/domain/parseNumber';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { CALCULATOR_MODES, calculatorViewed } from '@/lib/store/sessionSlice';
 
-import { Answer } from './Answer';
+import { CalculatorResult } from './CalculatorResult';
 import { GrowthCard } from './GrowthCard';
 import { PaceInputs } from './PaceInputs';
 import { PurchaseInputs } from './PurchaseInputs';
@@ -21,34 +21,34 @@ import { YearTable } from './YearTable';
 const INPUTS_BY_MODE = { purchase: PurchaseInputs, pace: PaceInputs, target: TargetInputs };
 
 export function CalculatorScreen() {
-  const { t } = useWords();
-  const send = useSend();
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const projection = useProjection();
   const { mode, inputs, plan, years } = projection;
   const curve = plan && years ? growthCurve(plan, years) : null;
   const ModeInputs = INPUTS_BY_MODE[mode];
-  const typedAmount = readNumber(inputs.amount.text, AMOUNT_RULE).value;
+  const typedAmount = parseNumber(inputs.amount.text, AMOUNT_RULE).value;
 
   return (
-    <Page
+    <TabPage
       title={t('tabs.calculator')}
       lead={
-        <Pills
+        <SegmentedControl
           name="calc-mode"
           label={t('calculator.mode')}
           options={CALCULATOR_MODES}
-          chosen={mode}
+          selected={mode}
           labelOf={(each) => t(`calculator.${each}`)}
-          onChoose={(each) => send(calculatorViewed({ mode: each }))}
+          onSelect={(each) => dispatch(calculatorViewed({ mode: each }))}
         />
       }
-      pinned={<Answer projection={projection} />}
+      pinned={<CalculatorResult projection={projection} />}
     >
       <ModeInputs projection={projection} />
       <GrowthCard key={mode} curve={curve} />
       <TermInputs rate={inputs.rate} years={inputs.years} />
       {mode === 'purchase' && (
-        <ActionButton
+        <Button
           testID="calc-record"
           icon="plus"
           label={t('calculator.record')}
@@ -57,9 +57,9 @@ export function CalculatorScreen() {
         />
       )}
       {curve && <YearTable points={curve.slice(1)} />}
-      <Txt kind="detail" ink="muted">
+      <Text variant="bodySmall" color="muted">
         {t('calculator.assumptions')}
-      </Txt>
-    </Page>
+      </Text>
+    </TabPage>
   );
 }

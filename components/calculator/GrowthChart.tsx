@@ -3,7 +3,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { layout } from '@/components/ui/layout';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import {
   gridPath,
   PLOT_MARGIN,
@@ -15,7 +15,7 @@ import { useCardWidth } from '@/hooks/useColumnWidth';
 import { scaleTop } from '@/lib/domain/bars';
 import type { YearPoint } from '@/lib/domain/growth';
 import { formatYen } from '@/lib/domain/money';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { Palette } from '@/lib/theme/palette';
 import { GUTTER } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
@@ -28,12 +28,12 @@ function Key({ color, label, yen }: { color: string; label: string; yen: number 
   return (
     <View style={layout.tightRow}>
       <View style={[styles.key, { backgroundColor: color }]} />
-      <Txt kind="detail" ink="muted" style={layout.fill}>
+      <Text variant="bodySmall" color="muted" style={layout.fill}>
         {label}
-      </Txt>
-      <Txt kind="detail" maxFontSizeMultiplier={1.4} style={layout.digits}>
+      </Text>
+      <Text variant="bodySmall" maxFontSizeMultiplier={1.4} style={layout.digits}>
         {formatYen(yen)}
-      </Txt>
+      </Text>
     </View>
   );
 }
@@ -54,7 +54,7 @@ const Areas = memo(function Areas({
   top: number;
   width: number;
 }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const palette = usePalette();
   const { money, line } = palette;
   const { paidFill, growthFill } = fillsOf(palette);
@@ -87,7 +87,7 @@ const Areas = memo(function Areas({
 
 /** What was put in, with the growth stacked on it. Touch or drag to read a year. */
 export function GrowthChart({ curve }: { curve: YearPoint[] }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const palette = usePalette();
   const { money, muted, card } = palette;
   const { paidFill, growthFill } = fillsOf(palette);
@@ -115,18 +115,18 @@ export function GrowthChart({ curve }: { curve: YearPoint[] }) {
   return (
     <View style={styles.card}>
       <View accessible style={layout.ends}>
-        <Txt testID="curve-year" kind="label">
+        <Text testID="curve-year" variant="labelLarge">
           {point.year ? t('calculator.afterYears', { count: point.year }) : t('calculator.now')}
-        </Txt>
-        <Txt
+        </Text>
+        <Text
           testID="curve-total"
-          kind="strong"
-          ink="money"
+          variant="titleSmall"
+          color="money"
           maxFontSizeMultiplier={1.4}
           style={layout.digits}
         >
           {formatYen(point.totalYen)}
-        </Txt>
+        </Text>
       </View>
       <View style={styles.chart}>
         <ValueScale top={top} height={HEIGHT} />

@@ -1,21 +1,21 @@
 import type { ComponentProps } from 'react';
 
-import { Field } from '@/components/ui/Field';
+import { TextField } from '@/components/ui/TextField';
 import { INPUT_RULES, type CalculatorInput } from '@/hooks/useCalculatorInputs';
-import { numberMessage } from '@/lib/i18n/numberMessage';
-import { useWords } from '@/lib/i18n/useWords';
+import { numberErrorText } from '@/lib/i18n/numberErrorText';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
-type Props = Pick<ComponentProps<typeof Field>, 'trailing' | 'children' | 'placeholder'> & {
+type Props = Pick<ComponentProps<typeof TextField>, 'right' | 'children' | 'placeholder'> & {
   input: CalculatorInput;
   optional?: boolean;
 };
 
 export function NumberField({ input: { name, text, read, type }, optional, ...rest }: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const rule = INPUT_RULES[name];
-  const fault = optional && read.fault === 'empty' ? undefined : read.fault;
+  const error = optional && read.error === 'empty' ? undefined : read.error;
   return (
-    <Field
+    <TextField
       {...rest}
       selectTextOnFocus
       testID={`calc-${name}`}
@@ -23,7 +23,7 @@ export function NumberField({ input: { name, text, read, type }, optional, ...re
       inputMode={rule.decimals ? 'decimal' : 'numeric'}
       value={text}
       onChangeText={type}
-      error={fault && numberMessage(t, fault, rule)}
+      error={error && numberErrorText(t, error, rule)}
       errorId="calc-error"
     />
   );

@@ -1,17 +1,17 @@
 import { View } from 'react-native';
 
 import { CategoryFilter } from '@/components/categories/CategoryFilter';
-import { ActionButton } from '@/components/ui/ActionButton';
-import { RowsCard } from '@/components/ui/Card';
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
 import { layout } from '@/components/ui/layout';
-import { SwitchRow } from '@/components/ui/ListRow';
-import { Txt } from '@/components/ui/Txt';
+import { SwitchItem } from '@/components/ui/ListItem';
+import { Text } from '@/components/ui/Text';
 import { openRecord } from '@/hooks/navigation';
+import { useAppDispatch } from '@/hooks/store';
 import type { Projection } from '@/hooks/useProjection';
-import { useSend } from '@/hooks/useStore';
 import { formatYen } from '@/lib/domain/money';
 import { PACE_NEEDS } from '@/lib/domain/pace';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { calculatorViewed } from '@/lib/store/sessionSlice';
 import { ROW_INSETS } from '@/lib/theme/tokens';
 
@@ -20,8 +20,8 @@ export function PaceInputs({
 }: {
   projection: Projection;
 }) {
-  const { t } = useWords();
-  const send = useSend();
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { monthlyYen, count, days } = pace;
   const missing = [
     count < PACE_NEEDS.records && t('calculator.moreSkips', { count: PACE_NEEDS.records - count }),
@@ -29,43 +29,43 @@ export function PaceInputs({
   ].filter(Boolean);
 
   return (
-    <RowsCard>
+    <ListCard>
       <View style={[layout.inset, layout.stack]}>
         <CategoryFilter
           name="pace"
           inset={ROW_INSETS.paddingHorizontal}
-          chosenId={categoryId}
-          onChoose={(id) => send(calculatorViewed({ categoryId: id }))}
+          selectedId={categoryId}
+          onSelect={(id) => dispatch(calculatorViewed({ categoryId: id }))}
         />
         {monthlyYen === null ? (
           <>
-            <Txt testID="pace-missing">
+            <Text testID="pace-missing">
               {t('calculator.paceMissing', {
                 ...PACE_NEEDS,
                 missing: missing.join(t('calculator.and')),
               })}
-            </Txt>
-            <ActionButton
-              look="outlined"
+            </Text>
+            <Button
+              mode="outlined"
               label={t('record.title')}
               onPress={() => openRecord(categoryId ? { category: categoryId } : {})}
             />
           </>
         ) : (
-          <Txt testID="pace-basis" kind="strong">
+          <Text testID="pace-basis" variant="titleSmall">
             {t('calculator.paceBasis', { monthly: formatYen(monthlyYen), count, days })}
-          </Txt>
+          </Text>
         )}
       </View>
       {monthlyYen !== null && (
-        <SwitchRow
+        <SwitchItem
           testID="pace-from-saved"
           title={t('calculator.fromSaved')}
-          detail={formatYen(savedYen)}
-          on={choices.fromSaved}
-          onChange={(fromSaved) => choose({ fromSaved })}
+          description={formatYen(savedYen)}
+          value={choices.fromSaved}
+          onValueChange={(fromSaved) => choose({ fromSaved })}
         />
       )}
-    </RowsCard>
+    </ListCard>
   );
 }

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AmountText } from '@/components/ui/AmountText';
 import { Card } from '@/components/ui/Card';
-import { Figure } from '@/components/ui/Figure';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useCardWidth } from '@/hooks/useColumnWidth';
 import type { Projection } from '@/hooks/useProjection';
-import { FREQUENCIES, planFor, pointAt } from '@/lib/domain/growth';
+import { FREQUENCIES, createPlan, pointAt } from '@/lib/domain/growth';
 import { formatYen } from '@/lib/domain/money';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { RADIUS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
@@ -19,8 +19,8 @@ export function PurchaseInputs({
 }: {
   projection: Projection;
 }) {
-  const { t } = useWords();
-  const { control, wash } = usePalette();
+  const { t } = useTranslation();
+  const { control, subtle } = usePalette();
   const width = useCardWidth() / 2 - 10;
   const amount = inputs.amount.read.value;
   return (
@@ -28,27 +28,27 @@ export function PurchaseInputs({
       <NumberField input={inputs.amount}>
         <View role="radiogroup" aria-label={t('calculator.howOften')} style={styles.grid}>
           {FREQUENCIES.map((frequency) => {
-            const chosen = frequency === choices.frequency;
+            const selected = frequency === choices.frequency;
             const total =
               amount && years && rate !== undefined
-                ? pointAt(planFor(amount, frequency, rate), years).totalYen
+                ? pointAt(createPlan(amount, frequency, rate), years).totalYen
                 : null;
             return (
-              <Tap
+              <Touchable
                 key={frequency}
                 role="radio"
-                aria-checked={chosen}
+                aria-checked={selected}
                 testID={`calc-${frequency}`}
                 onPress={() => choose({ frequency })}
-                style={[styles.tile, { backgroundColor: chosen ? control : wash }]}
+                style={[styles.tile, { backgroundColor: selected ? control : subtle }]}
               >
-                <Txt kind="detail" ink={chosen ? 'onControl' : 'muted'} centred>
+                <Text variant="bodySmall" color={selected ? 'onControl' : 'muted'} centered>
                   {t(`calculator.${frequency}`)}
-                </Txt>
-                <Figure size={15} width={width} ink={chosen ? 'onControl' : 'text'}>
+                </Text>
+                <AmountText size={15} width={width} color={selected ? 'onControl' : 'text'}>
                   {total ? formatYen(total) : '—'}
-                </Figure>
-              </Tap>
+                </AmountText>
+              </Touchable>
             );
           })}
         </View>

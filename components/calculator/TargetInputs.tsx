@@ -1,20 +1,20 @@
 import { View } from 'react-native';
 
-import { RowsCard } from '@/components/ui/Card';
+import { ListCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { ChipStrip } from '@/components/ui/ChipStrip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { layout } from '@/components/ui/layout';
-import { Txt } from '@/components/ui/Txt';
-import { useCategoryLooks } from '@/hooks/useCategoryLooks';
+import { Text } from '@/components/ui/Text';
+import { useAppSelector } from '@/hooks/store';
+import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
 import type { Projection } from '@/hooks/useProjection';
-import { useSelect } from '@/hooks/useStore';
 import { monthOf, shiftMonth } from '@/lib/domain/days';
 import { goalTitle } from '@/lib/domain/goals';
-import { monthsToReach, planFor, TIMES_A_YEAR, YEARS_RULE } from '@/lib/domain/growth';
+import { monthsToReach, createPlan, TIMES_A_YEAR, YEARS_RULE } from '@/lib/domain/growth';
 import { formatYen } from '@/lib/domain/money';
 import { asSkips, typicalSkip } from '@/lib/domain/pace';
 import { formatDate } from '@/lib/i18n/dates';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectLedger, selectToday } from '@/lib/store/selectors';
 import { ROW_INSETS } from '@/lib/theme/tokens';
 
@@ -22,19 +22,22 @@ import { NumberField } from './NumberField';
 
 /** Counted in the user's most frequent skip or, with no records yet, in the calculator's own amount. */
 function InSkips({ monthlyYen, exampleYen }: { monthlyYen: number; exampleYen?: number }) {
-  const { t } = useWords();
-  const lookOf = useCategoryLooks();
-  const typical = typicalSkip(useSelect(selectLedger));
+  const { t } = useTranslation();
+  const getCategoryDisplay = useCategoryDisplay();
+  const typical = typicalSkip(useAppSelector(selectLedger));
   const yen = typical?.yen ?? exampleYen;
   if (!yen) return null;
   const { period, count } = asSkips(monthlyYen, yen);
   const words = { count, each: formatYen(yen), period: t(`calculator.every.${period}`) };
   return (
-    <Txt testID="target-skips" ink="muted">
+    <Text testID="target-skips" color="muted">
       {typical
-        ? t('calculator.inCategorySkips', { ...words, category: lookOf(typical.categoryId).name })
+        ? t('calculator.inCategorySkips', {
+            ...words,
+            category: getCategoryDisplay(typical.categoryId).name,
+          })
         : t('calculator.inSkips', words)}
-    </Txt>
+    </Text>
   );
 }
 
@@ -47,12 +50,12 @@ function Arrival({
   monthlyYen: number;
   rate: number;
 }) {
-  const { t } = useWords();
-  const today = useSelect(selectToday);
-  const months = monthsToReach(targetYen, planFor(monthlyYen, 'monthly', rate));
+  const { t } = useTranslation();
+  const today = useAppSelector(selectToday);
+  const months = monthsToReach(targetYen, createPlan(monthlyYen, 'monthly', rate));
   const monthly = formatYen(monthlyYen);
   return (
-    <Txt testID="target-arrival" kind="strong" aria-live="polite">
+    <Text testID="target-arrival" variant="titleSmall" aria-live="polite">
       {months === null
         ? t('calculator.outOfReach', { monthly, years: YEARS_RULE.max })
         : // The first payment falls at the end of this month.
@@ -61,15 +64,15 @@ function Arrival({
             count: months,
             month: formatDate(t, shiftMonth(monthOf(today), months - 1), 'monthYear'),
           })}
-    </Txt>
+    </Text>
   );
 }
 
 export function TargetInputs({ projection }: { projection: Projection }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { inputs, choose, goals, goal, targetYen, plan, pace, rate } = projection;
   const { read } = inputs.monthly;
-  const monthlyYen = read.fault === 'empty' ? pace.monthlyYen : read.value;
+  const monthlyYen = read.error === 'empty' ? pace.monthlyYen : read.value;
   const inSkips = plan && (
     <InSkips
       monthlyYen={plan.yearlyYen / TIMES_A_YEAR.monthly}
@@ -78,14 +81,14 @@ export function TargetInputs({ projection }: { projection: Projection }) {
   );
 
   return (
-    <RowsCard>
+    <ListCard>
       {goals.length > 0 && (
         <View style={layout.inset}>
-          <ChipStrip inset={ROW_INSETS.paddingHorizontal}>
+          <ChipRow inset={ROW_INSETS.paddingHorizontal}>
             <Chip
               testID="target-typed"
               label={t('calculator.anyAmount')}
-              chosen={!goal}
+              selected={!goal}
               onPress={() => choose({ goalId: null })}
             />
             {goals.map((each) => (
@@ -93,18 +96,18 @@ export function TargetInputs({ projection }: { projection: Projection }) {
                 key={each.id}
                 testID={`target-goal-${each.id}`}
                 label={goalTitle(each)}
-                chosen={each.id === goal?.id}
+                selected={each.id === goal?.id}
                 onPress={() => choose({ goalId: each.id })}
               />
             ))}
-          </ChipStrip>
+          </ChipRow>
         </View>
       )}
       {goal ? (
         <View style={layout.inset}>
-          <Txt testID="target-left" kind="strong">
+          <Text testID="target-left" variant="titleSmall">
             {t('goals.toGo', { amount: formatYen(targetYen ?? 0) })}
-          </Txt>
+          </Text>
           {inSkips}
         </View>
       ) : (
@@ -123,6 +126,6 @@ export function TargetInputs({ projection }: { projection: Projection }) {
           <Arrival targetYen={targetYen} monthlyYen={monthlyYen} rate={rate} />
         )}
       </NumberField>
-    </RowsCard>
+    </ListCard>
   );
 }

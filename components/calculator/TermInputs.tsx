@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { RowsCard } from '@/components/ui/Card';
+import { ListCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { IconTap } from '@/components/ui/IconTap';
-import { Pills } from '@/components/ui/Pills';
+import { IconButton } from '@/components/ui/IconButton';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useAppSelector, useAppDispatch } from '@/hooks/store';
 import type { CalculatorInput } from '@/hooks/useCalculatorInputs';
-import { useSelect, useSend } from '@/hooks/useStore';
 import { DEFAULT_YEARS, YEARS_RULE } from '@/lib/domain/growth';
-import { readNumber } from '@/lib/domain/typedNumbers';
-import { useWords } from '@/lib/i18n/useWords';
+import { parseNumber } from '@/lib/domain/parseNumber';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectSettings } from '@/lib/store/selectors';
 import { changeSettings } from '@/lib/store/thunks/settings';
 
@@ -18,51 +18,53 @@ const RATE_PRESETS = [0, 1, 3, 5, 7];
 const YEAR_PRESETS = [5, 10, 20, 30, 50];
 
 export function TermInputs({ rate, years }: { rate: CalculatorInput; years: CalculatorInput }) {
-  const { t } = useWords();
-  const send = useSend();
-  const defaultRate = useSelect((state) => selectSettings(state).calcDefaultRate);
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const defaultRate = useAppSelector((state) => selectSettings(state).calcDefaultRate);
   const calcDefaultRate = rate.read.value;
-  const typedYears = readNumber(years.text, YEARS_RULE).value;
+  const typedYears = parseNumber(years.text, YEARS_RULE).value;
   const step = (by: number) => years.choose(typedYears ? typedYears + by : DEFAULT_YEARS);
 
   return (
-    <RowsCard>
+    <ListCard>
       <NumberField
         input={rate}
-        trailing={
+        right={
           calcDefaultRate !== undefined &&
           calcDefaultRate !== defaultRate && (
             <Chip
               testID="calc-rate-default"
               label={t('calculator.useAsDefault')}
-              onPress={() => send(changeSettings({ calcDefaultRate }, { kind: 'rateSaved' }))}
+              onPress={() => dispatch(changeSettings({ calcDefaultRate }, { kind: 'rateSaved' }))}
               style={styles.beside}
             />
           )
         }
       >
-        <Pills
+        <SegmentedControl
           name="rate"
           label={t('calculator.fields.rate')}
           options={RATE_PRESETS}
-          chosen={rate.read.value}
+          selected={rate.read.value}
           labelOf={(each) => `${each}%`}
-          onChoose={rate.choose}
+          onSelect={rate.choose}
         />
       </NumberField>
       <NumberField
         input={years}
-        trailing={
+        right={
           <>
-            <IconTap
+            <IconButton
               testID="years-less"
+              tapMode="every"
               icon="minus"
               label={t('calculator.yearLess')}
               disabled={typedYears === YEARS_RULE.min}
               onPress={() => step(-1)}
             />
-            <IconTap
+            <IconButton
               testID="years-more"
+              tapMode="every"
               icon="plus"
               label={t('calculator.yearMore')}
               disabled={typedYears === YEARS_RULE.max}
@@ -71,16 +73,16 @@ export function TermInputs({ rate, years }: { rate: CalculatorInput; years: Calc
           </>
         }
       >
-        <Pills
+        <SegmentedControl
           name="years"
           label={t('calculator.fields.years')}
           options={YEAR_PRESETS}
-          chosen={years.read.value}
+          selected={years.read.value}
           labelOf={String}
-          onChoose={years.choose}
+          onSelect={years.choose}
         />
       </NumberField>
-    </RowsCard>
+    </ListCard>
   );
 }
 

@@ -1,34 +1,34 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AmountText } from '@/components/ui/AmountText';
 import { Card } from '@/components/ui/Card';
-import { Figure } from '@/components/ui/Figure';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
-import { Txt } from '@/components/ui/Txt';
+import { ListItem } from '@/components/ui/ListItem';
+import { Text } from '@/components/ui/Text';
 import { useCardWidth } from '@/hooks/useColumnWidth';
 import type { YearPoint } from '@/lib/domain/growth';
 import { formatYen } from '@/lib/domain/money';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { GUTTER } from '@/lib/theme/tokens';
 
 const YEAR_COLUMN = 36;
 
 function Rows({ points }: { points: YearPoint[] }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const width = (useCardWidth() - YEAR_COLUMN) / 2;
   return (
     <View role="list" style={styles.table}>
       <View aria-hidden style={styles.row}>
-        <Txt kind="detail" ink="muted" maxFontSizeMultiplier={1.2} style={styles.year}>
+        <Text variant="bodySmall" color="muted" maxFontSizeMultiplier={1.2} style={styles.year}>
           {t('calculator.year')}
-        </Txt>
-        <Txt kind="detail" ink="muted" style={styles.money}>
+        </Text>
+        <Text variant="bodySmall" color="muted" style={styles.money}>
           {t('calculator.putIn')}
-        </Txt>
-        <Txt kind="detail" ink="muted" style={styles.money}>
+        </Text>
+        <Text variant="bodySmall" color="muted" style={styles.money}>
           {t('calculator.withGrowth')}
-        </Txt>
+        </Text>
       </View>
       {points.map(({ year, paidYen, totalYen }) => (
         <View
@@ -43,15 +43,15 @@ function Rows({ points }: { points: YearPoint[] }) {
           })}
           style={styles.row}
         >
-          <Txt kind="label" maxFontSizeMultiplier={1.6} style={styles.year}>
+          <Text variant="labelLarge" maxFontSizeMultiplier={1.6} style={styles.year}>
             {year}
-          </Txt>
-          <Figure size={14} width={width} ink="muted" style={[styles.money, styles.light]}>
+          </Text>
+          <AmountText size={14} width={width} color="muted" style={[styles.money, styles.light]}>
             {formatYen(paidYen)}
-          </Figure>
-          <Figure size={14} width={width} ink="text" style={styles.money}>
+          </AmountText>
+          <AmountText size={14} width={width} color="text" style={styles.money}>
             {formatYen(totalYen)}
-          </Figure>
+          </AmountText>
         </View>
       ))}
     </View>
@@ -59,15 +59,15 @@ function Rows({ points }: { points: YearPoint[] }) {
 }
 
 export function YearTable({ points }: { points: YearPoint[] }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
     <Card>
-      <ListRow
+      <ListItem
         testID="calc-table-open"
         title={t('calculator.table')}
         aria-expanded={open}
-        trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} />}
+        right={<Icon name={open ? 'chevron-up' : 'chevron-down'} />}
         onPress={() => setOpen(!open)}
       />
       {open && <Rows points={points} />}

@@ -2,58 +2,58 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { View } from 'react-native';
 
-import { MissingScreen } from '@/components/shell/MissingScreen';
+import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { LatestSkips } from '@/components/skips/LatestSkips';
-import { ActionButton } from '@/components/ui/ActionButton';
-import { Hero } from '@/components/ui/Hero';
-import { IconDisc } from '@/components/ui/Icon';
-import { Invitation } from '@/components/ui/Invitation';
+import { Button } from '@/components/ui/Button';
+import { EmptyMessage } from '@/components/ui/EmptyMessage';
+import { HeroAmount } from '@/components/ui/HeroAmount';
+import { IconAvatar } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
-import { SplitFigures } from '@/components/ui/SplitFigures';
+import { StatRow } from '@/components/ui/StatRow';
 import { goBack, openCategoryForm, openRecord } from '@/hooks/navigation';
-import { useCategoryLooks } from '@/hooks/useCategoryLooks';
-import { useSelect } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/store';
+import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
 import { formatYen, groupDigits } from '@/lib/domain/money';
 import { tallyOverall } from '@/lib/domain/totals';
-import { useWords } from '@/lib/i18n/useWords';
-import { selectHeirId, selectLedger } from '@/lib/store/selectors';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import { selectMergeTargetId, selectLedger } from '@/lib/store/selectors';
 
 import { CategoryProjection } from './CategoryProjection';
 import { CategoryTrend } from './CategoryTrend';
 import { QuickAmounts } from './QuickAmounts';
 
 export function CategoryDetail({ id }: { id: string }) {
-  const { t } = useWords();
-  const { name, icon, color } = useCategoryLooks()(id);
-  const heirId = useSelect((state) => selectHeirId(state, id));
-  const { yen, count } = tallyOverall(useSelect(selectLedger), { categoryId: id });
+  const { t } = useTranslation();
+  const { name, icon, color } = useCategoryDisplay()(id);
+  const mergeTargetId = useAppSelector((state) => selectMergeTargetId(state, id));
+  const { yen, count } = tallyOverall(useAppSelector(selectLedger), { categoryId: id });
 
   // Deleted from the form above this screen: there is nothing left to come back to.
-  const wasDeleted = heirId !== undefined && heirId !== id;
+  const wasDeleted = mergeTargetId !== undefined && mergeTargetId !== id;
   useFocusEffect(useCallback(() => (wasDeleted ? goBack() : undefined), [wasDeleted]));
-  if (heirId !== id) return <MissingScreen />;
+  if (mergeTargetId !== id) return <NotFoundScreen />;
 
   return (
     <Page title={name} onBack={goBack}>
       <View style={layout.centre}>
-        <IconDisc name={icon} color={color} size={48} />
-        <Hero caption={t('home.all')} figure={formatYen(yen)} testID="category-total" />
+        <IconAvatar name={icon} color={color} size={48} />
+        <HeroAmount caption={t('home.all')} figure={formatYen(yen)} testID="category-total" />
       </View>
       {count === 0 ? (
-        <Invitation
+        <EmptyMessage
           icon="sprout-outline"
-          body={t('insight.categoryEmpty')}
+          body={t('breakdown.categoryEmpty')}
           action={t('record.title')}
           onPress={() => openRecord({ category: id })}
         />
       ) : (
         <>
-          <SplitFigures
+          <StatRow
             parts={[
-              { label: t('insight.count'), figure: groupDigits(count), testID: 'category-count' },
+              { label: t('breakdown.count'), figure: groupDigits(count), testID: 'category-count' },
               {
-                label: t('insight.average'),
+                label: t('breakdown.average'),
                 figure: formatYen(Math.round(yen / count)),
                 testID: 'category-average',
               },
@@ -65,9 +65,9 @@ export function CategoryDetail({ id }: { id: string }) {
           <LatestSkips list="category" categoryId={id} />
         </>
       )}
-      <ActionButton
+      <Button
         testID="category-edit"
-        look="outlined"
+        mode="outlined"
         icon="pencil-outline"
         label={t('categories.editTitle')}
         onPress={() => openCategoryForm(id)}

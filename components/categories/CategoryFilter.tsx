@@ -2,46 +2,46 @@ import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { ChipStrip } from '@/components/ui/ChipStrip';
-import { useSelect } from '@/hooks/useStore';
-import { useWords } from '@/lib/i18n/useWords';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { useAppSelector } from '@/hooks/store';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectCategories } from '@/lib/store/selectors';
 
-import { CategoryChoices } from './CategoryChoices';
+import { CategoryOptions } from './CategoryOptions';
 
 type Props = {
   name: string;
-  chosenId: string | null;
+  selectedId: string | null;
   inset?: number;
-  onChoose: (id: string | null) => void;
+  onSelect: (id: string | null) => void;
 };
 
 // Leaves a glimpse of the chip before, so that it is clear the strip has scrolled.
 const LEAD_IN = 56;
 
 /** All categories or one, hidden ones included. A choice made from another screen is scrolled to. */
-export function CategoryFilter({ name, chosenId, inset, onChoose }: Props) {
-  const { t } = useWords();
-  const categories = useSelect(selectCategories);
+export function CategoryFilter({ name, selectedId, inset, onSelect }: Props) {
+  const { t } = useTranslation();
+  const categories = useAppSelector(selectCategories);
   const strip = useRef<ScrollView>(null);
   const reveal = ({ x }: { x: number }) =>
     strip.current?.scrollTo({ x: Math.max(x - LEAD_IN, 0), animated: false });
 
   return (
-    <ChipStrip ref={strip} inset={inset}>
+    <ChipRow ref={strip} inset={inset}>
       <Chip
         testID={`${name}-all`}
         label={t('categories.all')}
-        chosen={chosenId === null}
-        onPress={() => onChoose(null)}
+        selected={selectedId === null}
+        onPress={() => onSelect(null)}
       />
-      <CategoryChoices
+      <CategoryOptions
         name={name}
         categories={categories}
-        chosenId={chosenId}
-        onChoose={onChoose}
+        selectedId={selectedId}
+        onSelect={onSelect}
         onReveal={reveal}
       />
-    </ChipStrip>
+    </ChipRow>
   );
 }

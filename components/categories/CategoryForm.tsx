@@ -1,58 +1,47 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
-import { Card, RowsCard } from '@/components/ui/Card';
-import { ChipFace } from '@/components/ui/Chip';
-import { DiscardQuestion } from '@/components/ui/DiscardQuestion';
-import { Field } from '@/components/ui/Field';
-import { Footer } from '@/components/ui/Footer';
+import { Button } from '@/components/ui/Button';
+import { Card, ListCard } from '@/components/ui/Card';
+import { ChipContent } from '@/components/ui/Chip';
+import { ColorPicker } from '@/components/ui/ColorPicker';
+import { FormPage } from '@/components/ui/FormPage';
+import { HelperText } from '@/components/ui/HelperText';
 import { layout } from '@/components/ui/layout';
-import { SwitchRow } from '@/components/ui/ListRow';
-import { Page } from '@/components/ui/Page';
-import { Remark } from '@/components/ui/Remark';
-import { Swatches } from '@/components/ui/Swatches';
-import { goBack } from '@/hooks/navigation';
-import { categoryName } from '@/hooks/useCategoryLooks';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useSelect } from '@/hooks/useStore';
-import { useSubmit } from '@/hooks/useSubmit';
+import { SwitchItem } from '@/components/ui/ListItem';
+import { TextField } from '@/components/ui/TextField';
+import { useAppSelector } from '@/hooks/store';
+import { categoryName } from '@/hooks/useCategoryDisplay';
+import { useForm } from '@/hooks/useForm';
 import { GENERIC_ICON } from '@/lib/domain/appearance';
-import { isLastVisible, leastUsedColor, shownIcon } from '@/lib/domain/categories';
+import { isLastVisible, leastUsedColor, displayedIcon } from '@/lib/domain/categories';
 import { TEXT_LIMITS } from '@/lib/domain/text';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectCategories, selectIsPro } from '@/lib/store/selectors';
 import { addCategory, editCategory } from '@/lib/store/thunks/categories';
 import { categoryColor } from '@/lib/theme/palette';
 import { usePalette } from '@/lib/theme/usePalette';
 
 import { IconPicker } from './IconPicker';
-import { MergeQuestion } from './MergeQuestion';
+import { MergeDialog } from './MergeDialog';
 
 /** Edits the category with this id, or adds one. */
 export function CategoryForm({ id }: { id?: string }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { dark } = usePalette();
-  const categories = useSelect(selectCategories);
-  const isPro = useSelect(selectIsPro);
+  const categories = useAppSelector(selectCategories);
+  const isPro = useAppSelector(selectIsPro);
   const [stored] = useState(() => categories.find((category) => category.id === id));
   const shownName = stored ? categoryName(stored, t) : '';
-  const [draft, setDraft] = useState({
+  const { draft, change, guard, busy, error, message, submit } = useForm(() => ({
     name: shownName,
     colorKey: stored?.colorKey ?? leastUsedColor(categories),
     iconKey: stored?.iconKey ?? GENERIC_ICON,
     hidden: stored?.hidden ?? false,
-  });
+  }));
   const [deleting, setDeleting] = useState(false);
   const [refused, setRefused] = useState(false);
-  const { busy, problem, message, submit, clearProblem } = useSubmit();
   const renamed = draft.name.trim() !== shownName;
-  const guard = useDiscardGuard(renamed);
-
-  function change(changes: Partial<typeof draft>) {
-    setDraft({ ...draft, ...changes });
-    clearProblem();
-  }
 
   // An untouched name stays as stored, so that a built-in goes on being translated.
   const save = () =>
@@ -60,28 +49,30 @@ export function CategoryForm({ id }: { id?: string }) {
       stored
         ? editCategory(stored.id, { ...draft, name: renamed ? draft.name : stored.name })
         : addCategory(draft),
-      guard.leave,
     );
   const mustStay = stored !== undefined && isLastVisible(categories, stored.id);
-  const isAboutName = problem?.startsWith('name');
-  const icon = isPro || !stored ? draft.iconKey : shownIcon(stored, isPro);
+  const isAboutName = error?.startsWith('name');
+  const icon = isPro || !stored ? draft.iconKey : displayedIcon(stored, isPro);
   const color = categoryColor(draft.colorKey, dark);
 
   return (
-    <Page
+    <FormPage
+      name="category"
       title={t(stored ? 'categories.editTitle' : 'categories.addTitle')}
-      onBack={goBack}
-      footer={
-        <Footer saveId="category-save" busy={busy} onSave={save} onCancel={goBack}>
-          <Remark testID="category-error">{!isAboutName && message}</Remark>
-        </Footer>
-      }
+      guard={guard}
+      saving={busy}
+      error={!isAboutName && message}
+      onSave={save}
     >
       <View testID="category-preview" style={layout.centre}>
-        <ChipFace icon={icon} iconColor={color} label={draft.name.trim() || t('categories.name')} />
+        <ChipContent
+          icon={icon}
+          iconColor={color}
+          label={draft.name.trim() || t('categories.name')}
+        />
       </View>
-      <RowsCard>
-        <Field
+      <ListCard>
+        <TextField
           testID="category-name"
           autoFocus={!stored}
           label={t('categories.name')}
@@ -92,37 +83,37 @@ export function CategoryForm({ id }: { id?: string }) {
           errorId="category-error"
           onChangeText={(name) => change({ name })}
         />
-        <Swatches chosen={draft.colorKey} onChoose={(colorKey) => change({ colorKey })} />
+        <ColorPicker selected={draft.colorKey} onSelect={(colorKey) => change({ colorKey })} />
         <IconPicker
-          chosen={icon}
+          selected={icon}
           color={color}
           locked={!isPro}
-          onChoose={(iconKey) => change({ iconKey })}
+          onSelect={(iconKey) => change({ iconKey })}
         />
-      </RowsCard>
+      </ListCard>
       {stored && (
         <>
           <Card>
-            <SwitchRow
+            <SwitchItem
               testID="category-hide"
               title={t('categories.hide')}
-              detail={t('categories.hiddenHint')}
-              on={draft.hidden}
-              onChange={(hidden) => (mustStay ? setRefused(true) : change({ hidden }))}
+              description={t('categories.hiddenHint')}
+              value={draft.hidden}
+              onValueChange={(hidden) => (mustStay ? setRefused(true) : change({ hidden }))}
             />
           </Card>
-          <Remark centred testID="category-error">
-            {refused && t('problem.lastVisible')}
-          </Remark>
-          <ActionButton
+          <HelperText centered testID="category-error">
+            {refused && t('error.lastVisible')}
+          </HelperText>
+          <Button
             testID="category-delete"
-            look="outlined"
+            mode="outlined"
             danger
             label={t('categories.delete')}
             onPress={() => (mustStay ? setRefused(true) : setDeleting(true))}
           />
           {deleting && (
-            <MergeQuestion
+            <MergeDialog
               id={stored.id}
               name={shownName}
               onCancel={() => setDeleting(false)}
@@ -131,7 +122,6 @@ export function CategoryForm({ id }: { id?: string }) {
           )}
         </>
       )}
-      <DiscardQuestion guard={guard} />
-    </Page>
+    </FormPage>
   );
 }

@@ -3,33 +3,33 @@ import { View, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { layout } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
 import { Section } from '@/components/ui/Section';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { goBack, openCategoryForm } from '@/hooks/navigation';
-import { useSelect, useSend } from '@/hooks/useStore';
-import { useWords } from '@/lib/i18n/useWords';
+import { useAppSelector, useAppDispatch } from '@/hooks/store';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectCategories, selectVisibleCategories } from '@/lib/store/selectors';
 import { moveCategory } from '@/lib/store/thunks/categories';
-import { orToast } from '@/lib/store/thunks/commit';
+import { withErrorToast } from '@/lib/store/thunks/commit';
 
 import { CategoryRow, MovableCategoryRow } from './CategoryRow';
 
 export function CategoryList() {
-  const { t } = useWords();
-  const send = useSend();
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const scroller = useAnimatedRef<ScrollView>();
-  const visible = useSelect(selectVisibleCategories);
-  const hidden = useSelect(selectCategories).filter((category) => category.hidden);
+  const visible = useAppSelector(selectVisibleCategories);
+  const hidden = useAppSelector(selectCategories).filter((category) => category.hidden);
   const [withArrows, setWithArrows] = useState(false);
-  const move = (id: string, place: number) => send(orToast(moveCategory(id, place)));
+  const move = (id: string, place: number) => dispatch(withErrorToast(moveCategory(id, place)));
 
   return (
     <Page title={t('categories.title')} onBack={goBack} scrollRef={scroller}>
-      <ActionButton
+      <Button
         testID="category-add"
         icon="plus"
         label={t('categories.add')}
@@ -68,9 +68,9 @@ export function CategoryList() {
       </Section>
       {hidden.length > 0 && (
         <Section title={t('categories.hidden')}>
-          <Txt kind="detail" ink="muted">
+          <Text variant="bodySmall" color="muted">
             {t('categories.hiddenHint')}
-          </Txt>
+          </Text>
           <View testID="hidden-categories" style={layout.stack}>
             {hidden.map(({ id }) => (
               <Card key={id}>

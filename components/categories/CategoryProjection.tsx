@@ -1,31 +1,35 @@
 import { Card } from '@/components/ui/Card';
-import { IconDisc } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { IconAvatar } from '@/components/ui/Icon';
+import { ListItem } from '@/components/ui/ListItem';
 import { openTab } from '@/hooks/navigation';
-import { useSelect, useSend } from '@/hooks/useStore';
-import { DEFAULT_YEARS, planFor, pointAt } from '@/lib/domain/growth';
+import { useAppSelector, useAppDispatch } from '@/hooks/store';
+import { DEFAULT_YEARS, createPlan, pointAt } from '@/lib/domain/growth';
 import { formatYen } from '@/lib/domain/money';
 import { paceOn } from '@/lib/domain/pace';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectLedger, selectSettings, selectToday } from '@/lib/store/selectors';
 import { calculatorViewed } from '@/lib/store/sessionSlice';
 
 export function CategoryProjection({ categoryId }: { categoryId: string }) {
-  const { t } = useWords();
-  const send = useSend();
-  const rate = useSelect((state) => selectSettings(state).calcDefaultRate);
-  const { monthlyYen } = paceOn(useSelect(selectLedger), useSelect(selectToday), categoryId);
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const rate = useAppSelector((state) => selectSettings(state).calcDefaultRate);
+  const { monthlyYen } = paceOn(
+    useAppSelector(selectLedger),
+    useAppSelector(selectToday),
+    categoryId,
+  );
   if (monthlyYen === null) return null;
-  const total = formatYen(pointAt(planFor(monthlyYen, 'monthly', rate), DEFAULT_YEARS).totalYen);
+  const total = formatYen(pointAt(createPlan(monthlyYen, 'monthly', rate), DEFAULT_YEARS).totalYen);
   return (
     <Card>
-      <ListRow
+      <ListItem
         testID="category-projection"
-        leading={<IconDisc name="trending-up" />}
-        title={t('insight.keepUp', { years: DEFAULT_YEARS, total })}
-        detail={t('insight.keepUpBasis', { monthly: formatYen(monthlyYen), rate })}
+        left={<IconAvatar name="trending-up" />}
+        title={t('breakdown.keepUp', { years: DEFAULT_YEARS, total })}
+        description={t('breakdown.keepUpBasis', { monthly: formatYen(monthlyYen), rate })}
         onPress={() => {
-          send(calculatorViewed({ mode: 'pace', categoryId }));
+          dispatch(calculatorViewed({ mode: 'pace', categoryId }));
           openTab('/calculator');
         }}
       />

@@ -3,30 +3,30 @@ import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { Card } from '@/components/ui/Card';
-import { Icon, IconDisc } from '@/components/ui/Icon';
-import { IconTap } from '@/components/ui/IconTap';
-import { ListRow } from '@/components/ui/ListRow';
+import { Icon, IconAvatar } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListItem } from '@/components/ui/ListItem';
 import { openCategoryForm } from '@/hooks/navigation';
-import { useCategoryLooks } from '@/hooks/useCategoryLooks';
-import { useSelect } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/store';
+import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
 import { formatYen } from '@/lib/domain/money';
 import { tallyOverall } from '@/lib/domain/totals';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectLedger } from '@/lib/store/selectors';
 
 export function CategoryRow({
   id,
   ...rest
-}: { id: string } & Partial<ComponentProps<typeof ListRow>>) {
-  const { t } = useWords();
-  const { name, icon, color } = useCategoryLooks()(id);
-  const { yen, count } = tallyOverall(useSelect(selectLedger), { categoryId: id });
+}: { id: string } & Partial<ComponentProps<typeof ListItem>>) {
+  const { t } = useTranslation();
+  const { name, icon, color } = useCategoryDisplay()(id);
+  const { yen, count } = tallyOverall(useAppSelector(selectLedger), { categoryId: id });
   return (
-    <ListRow
+    <ListItem
       testID={`category-row-${id}`}
-      leading={<IconDisc name={icon} color={color} />}
+      left={<IconAvatar name={icon} color={color} />}
       title={name}
-      detail={`${t('common.records', { count })} · ${formatYen(yen)}`}
+      description={`${t('common.records', { count })} · ${formatYen(yen)}`}
       onPress={() => openCategoryForm(id)}
       {...rest}
     />
@@ -42,18 +42,18 @@ type Props = {
 };
 
 export function MovableCategoryRow({ id, withArrows, isFirst, isLast, onMove }: Props) {
-  const { t } = useWords();
-  const { name } = useCategoryLooks()(id);
+  const { t } = useTranslation();
+  const { name } = useCategoryDisplay()(id);
   const moves = [
-    { name: 'up', by: -1, label: t('categories.moveUp'), disabled: isFirst },
-    { name: 'down', by: 1, label: t('categories.moveDown'), disabled: isLast },
+    { name: 'up', icon: 'arrow-up', by: -1, label: t('categories.moveUp'), disabled: isFirst },
+    { name: 'down', icon: 'arrow-down', by: 1, label: t('categories.moveDown'), disabled: isLast },
   ] as const;
   return (
     <Card style={styles.card}>
       <CategoryRow
         id={id}
-        trailing={null}
-        {...(withArrows && { detail: null })}
+        right={null}
+        {...(withArrows && { description: null })}
         style={styles.row}
         accessibilityActions={moves
           .filter(({ disabled }) => !disabled)
@@ -64,10 +64,10 @@ export function MovableCategoryRow({ id, withArrows, isFirst, isLast, onMove }: 
       />
       {withArrows ? (
         moves.map((move) => (
-          <IconTap
+          <IconButton
             key={move.name}
             testID={`category-${move.name}-${id}`}
-            icon={`arrow-${move.name}`}
+            icon={move.icon}
             label={`${move.label}: ${name}`}
             disabled={move.disabled}
             onPress={() => onMove(move.by)}

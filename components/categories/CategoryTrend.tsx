@@ -1,35 +1,35 @@
 import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { SplitFigures } from '@/components/ui/SplitFigures';
-import { useDateWords } from '@/hooks/useDateWords';
+import { StatRow } from '@/components/ui/StatRow';
+import { useAppSelector } from '@/hooks/store';
+import { useDateText } from '@/hooks/useDateText';
 import { useOpenHistory } from '@/hooks/useOpenHistory';
-import { useSelect } from '@/hooks/useStore';
 import { twelveMonthBars } from '@/lib/domain/bars';
-import { monthAgainstLast } from '@/lib/domain/insight';
+import { monthAgainstLast } from '@/lib/domain/breakdown';
 import { formatYen } from '@/lib/domain/money';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectLedger, selectToday } from '@/lib/store/selectors';
 
 export function CategoryTrend({ categoryId, color }: { categoryId: string; color: string }) {
-  const { t } = useWords();
-  const dates = useDateWords();
+  const { t } = useTranslation();
+  const dates = useDateText();
   const openHistory = useOpenHistory();
-  const ledger = useSelect(selectLedger);
-  const today = useSelect(selectToday);
+  const ledger = useAppSelector(selectLedger);
+  const today = useAppSelector(selectToday);
   const { thisYen, lastYen } = monthAgainstLast(ledger, today, categoryId);
   return (
-    <Section title={t('insight.byMonth')}>
-      <SplitFigures
+    <Section title={t('breakdown.byMonth')}>
+      <StatRow
         parts={[
           {
-            label: t('insight.thisMonth'),
+            label: t('breakdown.thisMonth'),
             figure: formatYen(thisYen),
             testID: 'category-this-month',
-            ink: thisYen > lastYen ? 'money' : 'text',
+            color: thisYen > lastYen ? 'money' : 'text',
           },
           {
-            label: t('insight.lastMonth'),
+            label: t('breakdown.lastMonth'),
             figure: formatYen(lastYen),
             testID: 'category-last-month',
           },

@@ -1,33 +1,37 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, IconDisc } from '@/components/ui/Icon';
-import { IconTap } from '@/components/ui/IconTap';
+import { Icon, IconAvatar } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
-import { ListRow } from '@/components/ui/ListRow';
-import { Txt } from '@/components/ui/Txt';
+import { ListItem } from '@/components/ui/ListItem';
+import { Text } from '@/components/ui/Text';
 import { openPaywall } from '@/hooks/navigation';
 import { ICON_GROUPS, type IconGroup, type IconKey } from '@/lib/domain/appearance';
-import { useWords } from '@/lib/i18n/useWords';
-import { TOUCH } from '@/lib/theme/tokens';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { usePalette } from '@/lib/theme/usePalette';
 
-type Props = { chosen: IconKey; color: string; locked: boolean; onChoose: (key: IconKey) => void };
+type Props = {
+  selected: IconKey;
+  color: string;
+  locked: boolean;
+  onSelect: (key: IconKey) => void;
+};
 
 const GROUPS = Object.keys(ICON_GROUPS) as IconGroup[];
 
-export function IconPicker({ chosen, color, locked, onChoose }: Props) {
-  const { t } = useWords();
+export function IconPicker({ selected, color, locked, onSelect }: Props) {
+  const { t } = useTranslation();
   const { card } = usePalette();
   const [open, setOpen] = useState(false);
   return (
     <View>
-      <ListRow
+      <ListItem
         testID={locked ? 'icon-locked' : 'icon-open'}
-        leading={<IconDisc name={chosen} color={color} />}
+        left={<IconAvatar name={selected} color={color} />}
         title={t('categories.icon')}
-        detail={locked ? t('categories.iconLocked') : t(`icons.${chosen}`)}
-        trailing={<Icon name={locked ? 'lock-outline' : open ? 'chevron-up' : 'chevron-down'} />}
+        description={locked ? t('categories.iconLocked') : t(`icons.${selected}`)}
+        right={<Icon name={locked ? 'lock-outline' : open ? 'chevron-up' : 'chevron-down'} />}
         aria-expanded={locked ? undefined : open}
         onPress={locked ? openPaywall : () => setOpen(!open)}
       />
@@ -35,21 +39,21 @@ export function IconPicker({ chosen, color, locked, onChoose }: Props) {
         !locked &&
         GROUPS.map((group) => (
           <View key={group} style={[layout.inset, styles.group]}>
-            <Txt kind="detail" ink="muted">
+            <Text variant="bodySmall" color="muted">
               {t(`iconGroups.${group}`)}
-            </Txt>
+            </Text>
             <View role="radiogroup" aria-label={t(`iconGroups.${group}`)} style={layout.wrap}>
               {ICON_GROUPS[group].map((key) => (
-                <IconTap
+                <IconButton
                   key={key}
                   testID={`icon-${key}`}
                   role="radio"
-                  aria-checked={key === chosen}
+                  aria-checked={key === selected}
                   icon={key}
                   label={t(`icons.${key}`)}
-                  color={key === chosen ? card : undefined}
-                  style={[styles.choice, key === chosen && { backgroundColor: color }]}
-                  onPress={() => onChoose(key)}
+                  color={key === selected ? card : undefined}
+                  containerColor={key === selected ? color : undefined}
+                  onPress={() => onSelect(key)}
                 />
               ))}
             </View>
@@ -59,4 +63,4 @@ export function IconPicker({ chosen, color, locked, onChoose }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ group: { paddingTop: 0 }, choice: { borderRadius: TOUCH / 2 } });
+const styles = StyleSheet.create({ group: { paddingTop: 0 } });

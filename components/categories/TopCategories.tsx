@@ -2,26 +2,26 @@ import { router } from 'expo-router';
 
 import { Section } from '@/components/ui/Section';
 import { openCategory } from '@/hooks/navigation';
-import { useUnhurriedLedger } from '@/hooks/useSkipList';
+import { useDeferredLedger } from '@/hooks/useSkipList';
+import { rankCategories } from '@/lib/domain/breakdown';
 import { ALL_DAYS } from '@/lib/domain/days';
-import { rankCategories } from '@/lib/domain/insight';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
-import { ShareRows } from './ShareRows';
+import { CategoryRanking } from './CategoryRanking';
 
 export function TopCategories() {
-  const { t } = useWords();
-  const { shares } = rankCategories(useUnhurriedLedger(), ALL_DAYS);
+  const { t } = useTranslation();
+  const { shares } = rankCategories(useDeferredLedger(), ALL_DAYS);
   return (
     <Section
-      title={t('insight.top')}
+      title={t('breakdown.top')}
       link={{
-        label: t('insight.breakdown'),
+        label: t('breakdown.title'),
         testID: 'insight-open',
         onPress: () => router.navigate('/categories'),
       }}
     >
-      <ShareRows list="top" shares={shares.slice(0, 3)} onOpen={openCategory} />
+      <CategoryRanking list="top" shares={shares.slice(0, 3)} onOpen={openCategory} />
     </Section>
   );
 }

@@ -1,27 +1,27 @@
 import { View } from 'react-native';
 
-import { ChipFace } from '@/components/ui/Chip';
-import { IconTap } from '@/components/ui/IconTap';
+import { ChipContent } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
-import { Txt } from '@/components/ui/Txt';
-import { useSelect } from '@/hooks/useStore';
+import { Text } from '@/components/ui/Text';
+import { useAppSelector } from '@/hooks/store';
 import { ALL_DAYS, type Day } from '@/lib/domain/days';
 import { formatDate } from '@/lib/i18n/dates';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { DayPicker } from '@/lib/platform/DayPicker';
 import { selectToday } from '@/lib/store/selectors';
 
 type Props = { deadline: Day | null; onChange: (deadline: Day | null) => void };
 
 export function DeadlineField({ deadline, onChange }: Props) {
-  const { t } = useWords();
-  const today = useSelect(selectToday);
+  const { t } = useTranslation();
+  const today = useAppSelector(selectToday);
   const shown = deadline ? formatDate(t, deadline, 'dayYear') : t('goals.noDeadline');
   return (
     <View style={layout.inset}>
-      <Txt kind="detail" ink="muted">
+      <Text variant="bodySmall" color="muted">
         {t('goals.deadline')}
-      </Txt>
+      </Text>
       <View style={layout.wrap}>
         <DayPicker
           testID="goal-deadline"
@@ -31,10 +31,10 @@ export function DeadlineField({ deadline, onChange }: Props) {
           range={{ from: today, to: ALL_DAYS.to }}
           onPick={onChange}
         >
-          <ChipFace icon="calendar-blank-outline" label={shown} />
+          <ChipContent icon="calendar-blank-outline" label={shown} />
         </DayPicker>
         {deadline && (
-          <IconTap
+          <IconButton
             testID="goal-deadline-clear"
             icon="close"
             label={t('goals.clearDeadline')}

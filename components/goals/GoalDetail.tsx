@@ -1,26 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MissingScreen } from '@/components/shell/MissingScreen';
+import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { SkipListPage } from '@/components/skips/SkipListPage';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { Invitation } from '@/components/ui/Invitation';
+import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { layout } from '@/components/ui/layout';
 import { goBack, openGoalForm, openRecord, openShare } from '@/hooks/navigation';
-import { useSelect, useSend } from '@/hooks/useStore';
+import { useAppSelector, useAppDispatch } from '@/hooks/store';
 import { goalTitle } from '@/lib/domain/goals';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectGoal } from '@/lib/store/selectors';
-import { orToast } from '@/lib/store/thunks/commit';
+import { withErrorToast } from '@/lib/store/thunks/commit';
 import { setGoalArchived } from '@/lib/store/thunks/goals';
 
-import { GoalStanding } from './GoalSummary';
+import { GoalProgressView } from './GoalSummary';
 
 export function GoalDetail({ id }: { id: string }) {
-  const { t } = useWords();
-  const send = useSend();
-  const goal = useSelect((state) => selectGoal(state, id));
-  if (!goal) return <MissingScreen />;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const goal = useAppSelector((state) => selectGoal(state, id));
+  if (!goal) return <NotFoundScreen />;
   const archived = goal.status === 'archived';
 
   return (
@@ -32,7 +32,7 @@ export function GoalDetail({ id }: { id: string }) {
       header={
         <View style={layout.stack}>
           <Card padded>
-            <GoalStanding goal={goal} name="goal" />
+            <GoalProgressView goal={goal} name="goal" />
           </Card>
           <View style={layout.wrap}>
             <Chip
@@ -51,14 +51,14 @@ export function GoalDetail({ id }: { id: string }) {
               testID="goal-archive"
               style={styles.action}
               label={t(archived ? 'goals.restore' : 'goals.archive')}
-              onPress={() => send(orToast(setGoalArchived(id, !archived)))}
+              onPress={() => dispatch(withErrorToast(setGoalArchived(id, !archived)))}
             />
           </View>
         </View>
       }
       empty={
         !archived && (
-          <Invitation
+          <EmptyMessage
             icon="sprout-outline"
             body={t('goals.noRecords')}
             action={t('record.title')}

@@ -1,23 +1,18 @@
 import { useState } from 'react';
 
-import { RowsCard } from '@/components/ui/Card';
-import { DiscardQuestion } from '@/components/ui/DiscardQuestion';
-import { Field } from '@/components/ui/Field';
-import { Footer } from '@/components/ui/Footer';
-import { SwitchRow } from '@/components/ui/ListRow';
-import { Page } from '@/components/ui/Page';
-import { Pills } from '@/components/ui/Pills';
-import { Remark } from '@/components/ui/Remark';
-import { goBack } from '@/hooks/navigation';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useSelect } from '@/hooks/useStore';
-import { useSubmit } from '@/hooks/useSubmit';
+import { ListCard } from '@/components/ui/Card';
+import { FormPage } from '@/components/ui/FormPage';
+import { SwitchItem } from '@/components/ui/ListItem';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TextField } from '@/components/ui/TextField';
+import { useAppSelector } from '@/hooks/store';
+import { useForm } from '@/hooks/useForm';
 import { preselectedGoalId, TARGET_RULE } from '@/lib/domain/goals';
 import { groupDigits } from '@/lib/domain/money';
-import { nameFault, TEXT_LIMITS } from '@/lib/domain/text';
-import { readNumber } from '@/lib/domain/typedNumbers';
-import { numberMessage } from '@/lib/i18n/numberMessage';
-import { useWords } from '@/lib/i18n/useWords';
+import { parseNumber } from '@/lib/domain/parseNumber';
+import { validateName, TEXT_LIMITS } from '@/lib/domain/text';
+import { numberErrorText } from '@/lib/i18n/numberErrorText';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectGoals } from '@/lib/store/selectors';
 import { saveGoal } from '@/lib/store/thunks/goals';
 
@@ -27,67 +22,62 @@ const SUGGESTED_EMOJI = ['🎯', '✈️', '🏠', '🎁', '💻'];
 
 /** Edits the goal with this id, or adds one. */
 export function GoalForm({ id }: { id?: string }) {
-  const { t } = useWords();
-  const goals = useSelect(selectGoals);
+  const { t } = useTranslation();
+  const goals = useAppSelector(selectGoals);
   const stored = goals.find((goal) => goal.id === id);
-  const [opened] = useState(() => ({
+  const { draft, change, guard, busy, message, submit } = useForm(() => ({
     name: stored?.name ?? '',
     emoji: stored?.emoji ?? '🎯',
     target: stored ? groupDigits(stored.targetYen) : '',
     deadline: stored?.deadline ?? null,
     isDefault: stored?.isDefault ?? preselectedGoalId(goals) === null,
   }));
-  const [draft, setDraft] = useState(opened);
   const [checked, setChecked] = useState(false);
-  const { busy, message, submit } = useSubmit();
-  const guard = useDiscardGuard(draft.name !== opened.name || draft.target !== opened.target);
-  const change = (changes: Partial<typeof draft>) => setDraft({ ...draft, ...changes });
 
   const { target, ...fields } = draft;
-  const { value: targetYen, fault: targetFault } = readNumber(target, TARGET_RULE);
-  const badName = nameFault(draft.name, TEXT_LIMITS.goalName);
-  const badEmoji = nameFault(draft.emoji, TEXT_LIMITS.emoji) !== null;
+  const { value: targetYen, error: targetFault } = parseNumber(target, TARGET_RULE);
+  const badName = validateName(draft.name, TEXT_LIMITS.goalName);
+  const badEmoji = validateName(draft.emoji, TEXT_LIMITS.emoji) !== null;
 
   function save() {
     setChecked(true);
     if (targetYen && !badName && !badEmoji)
-      void submit(saveGoal({ ...fields, targetYen }, stored?.id), guard.leave);
+      void submit(saveGoal({ ...fields, targetYen }, stored?.id));
   }
 
   return (
-    <Page
+    <FormPage
+      name="goal"
       title={t(stored ? 'goals.editTitle' : 'goals.addTitle')}
-      onBack={goBack}
-      footer={
-        <Footer saveId="goal-save" busy={busy} onSave={save} onCancel={goBack}>
-          <Remark testID="goal-error">{message}</Remark>
-        </Footer>
-      }
+      guard={guard}
+      saving={busy}
+      error={message}
+      onSave={save}
     >
-      <RowsCard>
-        <Field
+      <ListCard>
+        <TextField
           testID="goal-name"
           autoFocus={!stored}
           label={t('goals.name')}
           placeholder={t('goals.nameExample')}
           limit={TEXT_LIMITS.goalName}
           value={draft.name}
-          error={checked && badName && t(`problem.${badName}`)}
+          error={checked && badName && t(`error.${badName}`)}
           errorId="goal-error"
           onChangeText={(name) => change({ name })}
         />
-        <Field
+        <TextField
           testID="goal-target"
           label={t('goals.target')}
           placeholder={t('goals.targetExample')}
           inputMode="numeric"
           onSubmitEditing={save}
           value={target}
-          error={checked && targetFault && numberMessage(t, targetFault, TARGET_RULE)}
+          error={checked && targetFault && numberErrorText(t, targetFault, TARGET_RULE)}
           errorId="goal-error"
           onChangeText={(text) => change({ target: text })}
         />
-        <Field
+        <TextField
           testID="goal-emoji"
           selectTextOnFocus
           label={t('goals.emoji')}
@@ -96,27 +86,26 @@ export function GoalForm({ id }: { id?: string }) {
           errorId="goal-error"
           onChangeText={(emoji) => change({ emoji })}
         >
-          <Pills
+          <SegmentedControl
             name="emoji"
             label={t('goals.emoji')}
             options={SUGGESTED_EMOJI}
-            chosen={draft.emoji}
+            selected={draft.emoji}
             labelOf={String}
-            onChoose={(emoji) => change({ emoji })}
+            onSelect={(emoji) => change({ emoji })}
           />
-        </Field>
+        </TextField>
         <DeadlineField deadline={draft.deadline} onChange={(deadline) => change({ deadline })} />
         {stored?.status !== 'archived' && (
-          <SwitchRow
+          <SwitchItem
             testID="goal-default"
             title={t('goals.default')}
-            detail={t('goals.defaultHint')}
-            on={draft.isDefault}
-            onChange={(isDefault) => change({ isDefault })}
+            description={t('goals.defaultHint')}
+            value={draft.isDefault}
+            onValueChange={(isDefault) => change({ isDefault })}
           />
         )}
-      </RowsCard>
-      <DiscardQuestion guard={guard} />
-    </Page>
+      </ListCard>
+    </FormPage>
   );
 }

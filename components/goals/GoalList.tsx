@@ -1,20 +1,20 @@
 import { useState } from 'react';
 
-import { ActionButton } from '@/components/ui/ActionButton';
+import { Button } from '@/components/ui/Button';
+import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { FloatingButton } from '@/components/ui/FloatingButton';
-import { Invitation } from '@/components/ui/Invitation';
-import { Page } from '@/components/ui/Page';
+import { TabPage } from '@/components/ui/TabPage';
 import { openGoalForm } from '@/hooks/navigation';
-import { useSelect } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/store';
 import type { Goal } from '@/lib/domain/model';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectGoals } from '@/lib/store/selectors';
 
 import { GoalSummary } from './GoalSummary';
 
 export function GoalList() {
-  const { t } = useWords();
-  const goals = useSelect(selectGoals);
+  const { t } = useTranslation();
+  const goals = useAppSelector(selectGoals);
   const [showsArchived, setShowsArchived] = useState(false);
   const withStatus = (status: Goal['status']) => goals.filter((goal) => goal.status === status);
   const listed = [...withStatus('active'), ...withStatus('achieved')];
@@ -22,7 +22,7 @@ export function GoalList() {
   const add = () => openGoalForm();
 
   return (
-    <Page
+    <TabPage
       title={t('tabs.goals')}
       floating={
         listed.length > 0 && (
@@ -31,7 +31,7 @@ export function GoalList() {
       }
     >
       {listed.length === 0 && (
-        <Invitation
+        <EmptyMessage
           icon="flag-variant-outline"
           body={t('goals.emptyBody')}
           action={t('goals.emptyAction')}
@@ -43,17 +43,17 @@ export function GoalList() {
         <GoalSummary key={goal.id} goal={goal} name="goal-card" />
       ))}
       {archived.length > 0 && (
-        <ActionButton
+        <Button
           testID="goals-archived"
-          look="plain"
+          mode="text"
           icon={showsArchived ? 'chevron-up' : 'chevron-down'}
           label={t('goals.archivedCount', { count: archived.length })}
-          aria-expanded={showsArchived}
+
           onPress={() => setShowsArchived(!showsArchived)}
         />
       )}
       {showsArchived &&
         archived.map((goal) => <GoalSummary key={goal.id} goal={goal} name="archived-goal" />)}
-    </Page>
+    </TabPage>
   );
 }

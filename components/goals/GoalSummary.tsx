@@ -2,23 +2,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { layout } from '@/components/ui/layout';
-import { ProgressTrack } from '@/components/ui/ProgressTrack';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { openGoal } from '@/hooks/navigation';
-import { useSelect } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/store';
 import { goalTitle, progressOf } from '@/lib/domain/goals';
 import type { Goal } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
 import { formatDate } from '@/lib/i18n/dates';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectLedger } from '@/lib/store/selectors';
 import { GUTTER } from '@/lib/theme/tokens';
 
 /** Test ids are `<name>-percent` and `<name>-status`. */
-export function GoalStanding({ goal, name }: { goal: Goal; name: string }) {
-  const { t } = useWords();
-  const { savedYen, leftYen, percent } = progressOf(goal, useSelect(selectLedger));
+export function GoalProgressView({ goal, name }: { goal: Goal; name: string }) {
+  const { t } = useTranslation();
+  const { savedYen, leftYen, percent } = progressOf(goal, useAppSelector(selectLedger));
   const facts = [
     goal.deadline && t('goals.due', { day: formatDate(t, goal.deadline, 'dayYear') }),
     goal.isDefault && t('goals.default'),
@@ -26,25 +26,25 @@ export function GoalStanding({ goal, name }: { goal: Goal; name: string }) {
   return (
     <View style={layout.stack}>
       <View style={layout.ends}>
-        <Txt style={[layout.digits, layout.shrink]}>
+        <Text style={[layout.digits, layout.shrink]}>
           {t('goals.savedOf', { saved: formatYen(savedYen), target: formatYen(goal.targetYen) })}
-        </Txt>
-        <Txt testID={`${name}-percent`} kind="strong" ink="money">{`${percent}%`}</Txt>
+        </Text>
+        <Text testID={`${name}-percent`} variant="titleSmall" color="money">{`${percent}%`}</Text>
       </View>
-      <ProgressTrack percent={percent} />
+      <ProgressBar percent={percent} />
       <View style={layout.ends}>
-        <Txt
+        <Text
           testID={`${name}-status`}
-          kind="detail"
-          ink={goal.status === 'achieved' ? 'money' : 'muted'}
+          variant="bodySmall"
+          color={goal.status === 'achieved' ? 'money' : 'muted'}
         >
           {goal.status === 'active'
             ? t('goals.toGo', { amount: formatYen(leftYen) })
             : t(`goals.${goal.status}`)}
-        </Txt>
-        <Txt kind="detail" ink="muted">
+        </Text>
+        <Text variant="bodySmall" color="muted">
           {facts.filter(Boolean).join(' · ')}
-        </Txt>
+        </Text>
       </View>
     </View>
   );
@@ -53,10 +53,10 @@ export function GoalStanding({ goal, name }: { goal: Goal; name: string }) {
 export function GoalSummary({ goal, name }: { goal: Goal; name: string }) {
   return (
     <Card>
-      <Tap testID={name} onPress={() => openGoal(goal.id)} style={styles.card}>
-        <Txt kind="heading">{goalTitle(goal)}</Txt>
-        <GoalStanding goal={goal} name={name} />
-      </Tap>
+      <Touchable testID={name} onPress={() => openGoal(goal.id)} style={styles.card}>
+        <Text variant="titleMedium">{goalTitle(goal)}</Text>
+        <GoalProgressView goal={goal} name={name} />
+      </Touchable>
     </Card>
   );
 }

@@ -4,58 +4,63 @@ import { CategoryFilter } from '@/components/categories/CategoryFilter';
 import { RecordButton } from '@/components/record/RecordButton';
 import { SkipListPage } from '@/components/skips/SkipListPage';
 import { Chip } from '@/components/ui/Chip';
-import { Invitation } from '@/components/ui/Invitation';
+import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { layout } from '@/components/ui/layout';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { openBlankRecord } from '@/hooks/navigation';
-import { useCategoryLooks } from '@/hooks/useCategoryLooks';
-import { useDateWords } from '@/hooks/useDateWords';
-import { useSelect, useSend } from '@/hooks/useStore';
-import { ALL_DAYS, monthOf, type DayRange } from '@/lib/domain/days';
+import { useAppSelector, useAppDispatch } from '@/hooks/store';
+import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
+import { useDateText } from '@/hooks/useDateText';
+import { ALL_DAYS, monthOf, rangeOf, type DayRange } from '@/lib/domain/days';
 import { formatYen } from '@/lib/domain/money';
-import { rangeOf, summariseRange, tallyIn } from '@/lib/domain/totals';
-import { useWords } from '@/lib/i18n/useWords';
+import { summariseRange, tallyIn } from '@/lib/domain/totals';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectCategory, selectLedger } from '@/lib/store/selectors';
 import { historyFiltered } from '@/lib/store/sessionSlice';
-import { TOUCH } from '@/lib/theme/tokens';
+import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
 import { MonthCapsule } from './MonthCapsule';
 
 function RangeTotal({ range, categoryId }: { range: DayRange; categoryId: string | null }) {
-  const { t } = useWords();
-  const { yen, count } = tallyIn(summariseRange(useSelect(selectLedger), range), { categoryId });
+  const { t } = useTranslation();
+  const { yen, count } = tallyIn(summariseRange(useAppSelector(selectLedger), range), {
+    categoryId,
+  });
   return (
     <View accessible style={layout.tightRow}>
-      <Txt
+      <Text
         testID="history-total"
-        kind="heading"
-        ink="money"
+        variant="titleMedium"
+        color="money"
         maxFontSizeMultiplier={1.4}
         style={layout.digits}
       >
         {formatYen(yen)}
-      </Txt>
-      <Txt kind="detail" ink="muted" maxFontSizeMultiplier={1.4}>
+      </Text>
+      <Text variant="bodySmall" color="muted" maxFontSizeMultiplier={1.4}>
         {t('common.records', { count })}
-      </Txt>
+      </Text>
     </View>
   );
 }
 
 export function HistoryScreen() {
-  const { t } = useWords();
-  const send = useSend();
-  const dates = useDateWords();
-  const lookOf = useCategoryLooks();
-  const period = useSelect((state) => state.session.historyFilter.period);
-  const categoryId = useSelect(
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const dates = useDateText();
+  const getCategoryDisplay = useCategoryDisplay();
+  const period = useAppSelector((state) => state.session.historyFilter.period);
+  const categoryId = useAppSelector(
     (state) => selectCategory(state, state.session.historyFilter.categoryId)?.id ?? null,
   );
   const range = period ? rangeOf(period) : ALL_DAYS;
-  const filterName = [period && dates.short(period), categoryId && lookOf(categoryId).name]
+  const filterName = [
+    period && dates.short(period),
+    categoryId && getCategoryDisplay(categoryId).name,
+  ]
     .filter(Boolean)
     .join(' · ');
-  const clear = () => send(historyFiltered({ period: null, categoryId: null }));
+  const clear = () => dispatch(historyFiltered({ period: null, categoryId: null }));
 
   return (
     <SkipListPage
@@ -67,13 +72,13 @@ export function HistoryScreen() {
       header={
         <View style={styles.filters}>
           <MonthCapsule
-            chosen={period && monthOf(period)}
-            onChoose={(month) => send(historyFiltered({ period: month }))}
+            selected={period && monthOf(period)}
+            onSelect={(month) => dispatch(historyFiltered({ period: month }))}
           />
           <CategoryFilter
             name="filter"
-            chosenId={categoryId}
-            onChoose={(id) => send(historyFiltered({ categoryId: id }))}
+            selectedId={categoryId}
+            onSelect={(id) => dispatch(historyFiltered({ categoryId: id }))}
           />
           <View style={[layout.ends, styles.total]}>
             <RangeTotal range={range} categoryId={categoryId} />
@@ -91,14 +96,14 @@ export function HistoryScreen() {
       }
       empty={
         filterName ? (
-          <Invitation
+          <EmptyMessage
             icon="filter-outline"
             body={t('history.noMatch')}
             action={t('history.showAll')}
             onPress={clear}
           />
         ) : (
-          <Invitation
+          <EmptyMessage
             icon="clock-outline"
             body={t('history.empty')}
             action={t('home.emptyAction')}
@@ -110,4 +115,4 @@ export function HistoryScreen() {
   );
 }
 
-const styles = StyleSheet.create({ filters: { gap: 4 }, total: { minHeight: TOUCH } });
+const styles = StyleSheet.create({ filters: { gap: 4 }, total: { minHeight: MIN_TOUCH_SIZE } });

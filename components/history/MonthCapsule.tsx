@@ -4,18 +4,18 @@ import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Card } from '@/components/ui/Card';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
-import { useSelect } from '@/hooks/useStore';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAppSelector } from '@/hooks/store';
 import { monthsInUse } from '@/lib/domain/bars';
 import type { Month } from '@/lib/domain/days';
 import { formatDate } from '@/lib/i18n/dates';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectLedger, selectToday } from '@/lib/store/selectors';
-import { TOUCH } from '@/lib/theme/tokens';
+import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
-type Props = { chosen: Month | null; onChoose: (month: Month | null) => void };
+type Props = { selected: Month | null; onSelect: (month: Month | null) => void };
 
 const selectMonthChoices = createSelector([selectLedger, selectToday], (ledger, today) => [
   null,
@@ -24,13 +24,13 @@ const selectMonthChoices = createSelector([selectLedger, selectToday], (ledger, 
 
 const LARGEST_TEXT = 1.5;
 
-export function MonthCapsule({ chosen, onChoose }: Props) {
-  const { t } = useWords();
+export function MonthCapsule({ selected, onSelect }: Props) {
+  const { t } = useTranslation();
   const { control } = usePalette();
   const list = useRef<FlatList<Month | null>>(null);
   const width = 96 * Math.min(Math.max(useWindowDimensions().fontScale, 1), LARGEST_TEXT);
-  const months = useSelect(selectMonthChoices, shallowEqual);
-  const offset = Math.max(months.indexOf(chosen) - 1, 0) * width;
+  const months = useAppSelector(selectMonthChoices, shallowEqual);
+  const offset = Math.max(months.indexOf(selected) - 1, 0) * width;
   const revealed = useRef(0);
   useEffect(() => {
     if (offset !== revealed.current) list.current?.scrollToOffset({ offset });
@@ -44,27 +44,27 @@ export function MonthCapsule({ chosen, onChoose }: Props) {
         horizontal
         showsHorizontalScrollIndicator={false}
         data={months}
-        extraData={chosen}
+        extraData={selected}
         initialNumToRender={5}
         windowSize={3}
         keyExtractor={(month) => month ?? 'all'}
         getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
         renderItem={({ item: month }) => (
-          <Tap
+          <Touchable
             role="radio"
-            aria-checked={month === chosen}
+            aria-checked={month === selected}
             testID={`month-${month ?? 'all'}`}
-            onPress={() => onChoose(month)}
-            style={[styles.month, { width }, month === chosen && { backgroundColor: control }]}
+            onPress={() => onSelect(month)}
+            style={[styles.month, { width }, month === selected && { backgroundColor: control }]}
           >
-            <Txt
-              kind="label"
-              ink={month === chosen ? 'onControl' : 'muted'}
+            <Text
+              variant="labelLarge"
+              color={month === selected ? 'onControl' : 'muted'}
               maxFontSizeMultiplier={LARGEST_TEXT}
             >
               {month ? formatDate(t, month, 'monthYearShort') : t('history.allMonths')}
-            </Txt>
-          </Tap>
+            </Text>
+          </Touchable>
         )}
       />
     </Card>
@@ -72,6 +72,6 @@ export function MonthCapsule({ chosen, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  capsule: { padding: 2, borderRadius: TOUCH / 2 + 3 },
-  month: { alignItems: 'center', borderRadius: TOUCH / 2 },
+  capsule: { padding: 2, borderRadius: MIN_TOUCH_SIZE / 2 + 3 },
+  month: { alignItems: 'center', borderRadius: MIN_TOUCH_SIZE / 2 },
 });

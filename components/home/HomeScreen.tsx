@@ -4,11 +4,11 @@ import { TopCategories } from '@/components/categories/TopCategories';
 import { TopGoal } from '@/components/goals/TopGoal';
 import { RecordButton } from '@/components/record/RecordButton';
 import { LatestSkips } from '@/components/skips/LatestSkips';
-import { Invitation } from '@/components/ui/Invitation';
-import { Page } from '@/components/ui/Page';
+import { EmptyMessage } from '@/components/ui/EmptyMessage';
+import { TabPage } from '@/components/ui/TabPage';
 import { openBlankRecord } from '@/hooks/navigation';
-import { useSelect } from '@/hooks/useStore';
-import { useWords } from '@/lib/i18n/useWords';
+import { useAppSelector } from '@/hooks/store';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectRecordCount } from '@/lib/store/selectors';
 
 import { RepeatChips } from './RepeatChips';
@@ -17,16 +17,16 @@ import { StreakCard } from './StreakCard';
 import { Totals } from './Totals';
 
 export function HomeScreen() {
-  const { t } = useWords();
-  const hasRecords = useSelect((state) => selectRecordCount(state) > 0);
+  const { t } = useTranslation();
+  const hasRecords = useAppSelector((state) => selectRecordCount(state) > 0);
   // Totals and the ways to record are drawn first, and the rest straight after.
   const showsDetail = useDeferredValue(hasRecords, false) && hasRecords;
   return (
-    <Page title={t('common.appName')} floating={<RecordButton testID="record-open" />}>
+    <TabPage title={t('common.appName')} floating={<RecordButton testID="record-open" />}>
       <Totals />
       <RepeatChips />
       {!hasRecords && (
-        <Invitation
+        <EmptyMessage
           icon="sprout-outline"
           body={t('home.emptyBody')}
           action={t('home.emptyAction')}
@@ -43,6 +43,6 @@ export function HomeScreen() {
           <LatestSkips list="latest" />
         </>
       )}
-    </Page>
+    </TabPage>
   );
 }

@@ -1,27 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Figure } from '@/components/ui/Figure';
-import { IconDisc } from '@/components/ui/Icon';
+import { AmountText } from '@/components/ui/AmountText';
+import { IconAvatar } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { openRecordLike } from '@/hooks/navigation';
-import { useCategoryLooks } from '@/hooks/useCategoryLooks';
+import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { useOneTapRecord } from '@/hooks/useOneTapRecord';
 import { useRepeats } from '@/hooks/useRepeats';
 import { repeatKey } from '@/lib/domain/habits';
 import { formatYen } from '@/lib/domain/money';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { RADIUS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
 const CHIP_SPACE = 8;
 
 export function RepeatChips() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { card, line } = usePalette();
-  const lookOf = useCategoryLooks();
+  const getCategoryDisplay = useCategoryDisplay();
   const repeats = useRepeats();
   const record = useOneTapRecord();
   const width = Math.floor((useColumnWidth() - CHIP_SPACE) / 2);
@@ -30,15 +30,15 @@ export function RepeatChips() {
 
   return (
     <View style={layout.stack}>
-      <Txt kind="label" ink="muted" maxFontSizeMultiplier={1.4}>
+      <Text variant="labelLarge" color="muted" maxFontSizeMultiplier={1.4}>
         {t('home.repeatTitle')}
-      </Txt>
+      </Text>
       <View style={styles.grid}>
         {repeats.map((skip) => {
-          const { name, icon, color } = lookOf(skip.categoryId);
+          const { name, icon, color } = getCategoryDisplay(skip.categoryId);
           const amount = formatYen(skip.amountYen);
           return (
-            <Tap
+            <Touchable
               key={repeatKey(skip)}
               testID="repeat-chip"
               aria-label={t('home.repeat', {
@@ -51,16 +51,21 @@ export function RepeatChips() {
               onPress={() => record(skip)}
               style={[styles.chip, { width, backgroundColor: card, borderColor: line }]}
             >
-              <IconDisc name={icon} color={color} size={discSize} />
+              <IconAvatar name={icon} color={color} size={discSize} />
               <View style={layout.fill}>
-                <Figure size={16} width={width - discSize - 26} ink="text">
+                <AmountText size={16} width={width - discSize - 26} color="text">
                   {amount}
-                </Figure>
-                <Txt kind="detail" ink="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+                </AmountText>
+                <Text
+                  variant="bodySmall"
+                  color="muted"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.3}
+                >
                   {skip.note ?? name}
-                </Txt>
+                </Text>
               </View>
-            </Tap>
+            </Touchable>
           );
         })}
       </View>

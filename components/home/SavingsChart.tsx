@@ -2,32 +2,32 @@ import { useState } from 'react';
 
 import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
-import { Pills } from '@/components/ui/Pills';
-import { useDateWords } from '@/hooks/useDateWords';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useAppSelector } from '@/hooks/store';
+import { useDateText } from '@/hooks/useDateText';
 import { useOpenHistory } from '@/hooks/useOpenHistory';
-import { useUnhurriedLedger } from '@/hooks/useSkipList';
-import { useSelect } from '@/hooks/useStore';
+import { useDeferredLedger } from '@/hooks/useSkipList';
 import { CHART_PERIODS, periodBars, type ChartPeriod } from '@/lib/domain/bars';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectToday } from '@/lib/store/selectors';
 import { usePalette } from '@/lib/theme/usePalette';
 
 export function SavingsChart() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { money } = usePalette();
-  const dates = useDateWords();
+  const dates = useDateText();
   const openHistory = useOpenHistory();
   const [period, setPeriod] = useState<ChartPeriod>('week');
-  const bars = periodBars(useUnhurriedLedger(), useSelect(selectToday), period);
+  const bars = periodBars(useDeferredLedger(), useAppSelector(selectToday), period);
   return (
     <Card padded>
-      <Pills
+      <SegmentedControl
         name="chart"
         label={t('common.period')}
         options={CHART_PERIODS}
-        chosen={period}
+        selected={period}
         labelOf={(each) => t(`chart.${each}`)}
-        onChoose={setPeriod}
+        onSelect={setPeriod}
       />
       <BarChart
         testID="home-chart"

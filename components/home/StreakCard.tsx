@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Icon, IconDisc } from '@/components/ui/Icon';
+import { Icon, IconAvatar } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
-import { useSelect } from '@/hooks/useStore';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAppSelector } from '@/hooks/store';
 import { BADGE_KEYS } from '@/lib/domain/model';
 import { groupDigits } from '@/lib/domain/money';
-import { useWords } from '@/lib/i18n/useWords';
-import { selectBook, selectStreak } from '@/lib/store/selectors';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import { selectUserData, selectStreak } from '@/lib/store/selectors';
 import { categoryColor } from '@/lib/theme/palette';
 import { ROW_INSETS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
@@ -18,29 +18,29 @@ import { usePalette } from '@/lib/theme/usePalette';
 function Count({ label, value, testID }: { label: string; value: string; testID: string }) {
   return (
     <View>
-      <Txt kind="heading" testID={testID} style={layout.digits}>
+      <Text variant="titleMedium" testID={testID} style={layout.digits}>
         {value}
-      </Txt>
-      <Txt kind="detail" ink="muted">
+      </Text>
+      <Text variant="bodySmall" color="muted">
         {label}
-      </Txt>
+      </Text>
     </View>
   );
 }
 
 export function StreakCard() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { dark, muted } = usePalette();
-  const { current, best } = useSelect(selectStreak);
-  const earned = useSelect((state) => selectBook(state).badgeAwards.length);
+  const { current, best } = useAppSelector(selectStreak);
+  const earned = useAppSelector((state) => selectUserData(state).badgeAwards.length);
   return (
     <Card>
-      <Tap
+      <Touchable
         testID="badges-open"
         onPress={() => router.navigate('/badges')}
         style={[layout.row, styles.row]}
       >
-        <IconDisc name="fire" color={current ? categoryColor('orange', dark) : muted} />
+        <IconAvatar name="fire" color={current ? categoryColor('orange', dark) : muted} />
         <View style={[layout.ends, layout.fill]}>
           <Count label={t('home.streak')} value={groupDigits(current)} testID="streak-current" />
           <Count label={t('home.best')} value={groupDigits(best)} testID="streak-best" />
@@ -51,7 +51,7 @@ export function StreakCard() {
           />
         </View>
         <Icon name="chevron-right" />
-      </Tap>
+      </Touchable>
     </Card>
   );
 }

@@ -1,22 +1,22 @@
 import { View } from 'react-native';
 
-import { Hero } from '@/components/ui/Hero';
+import { HeroAmount } from '@/components/ui/HeroAmount';
 import { layout } from '@/components/ui/layout';
-import { SplitFigures } from '@/components/ui/SplitFigures';
-import { useSelect } from '@/hooks/useStore';
+import { StatRow } from '@/components/ui/StatRow';
+import { useAppSelector } from '@/hooks/store';
 import { formatYen } from '@/lib/domain/money';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectTotals } from '@/lib/store/selectors';
 
 const PERIODS = ['today', 'week', 'month'] as const;
 
 export function Totals() {
-  const { t } = useWords();
-  const totals = useSelect(selectTotals);
+  const { t } = useTranslation();
+  const totals = useAppSelector(selectTotals);
   return (
     <View style={layout.stack}>
-      <Hero caption={t('home.all')} figure={formatYen(totals.all)} testID="total-all" />
-      <SplitFigures
+      <HeroAmount caption={t('home.all')} figure={formatYen(totals.all)} testID="total-all" />
+      <StatRow
         parts={PERIODS.map((period) => ({
           label: t(`home.${period}`),
           figure: formatYen(totals[period]),

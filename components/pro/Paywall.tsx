@@ -1,16 +1,16 @@
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
-import { RowsCard } from '@/components/ui/Card';
-import { IconDisc } from '@/components/ui/Icon';
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { HelperText } from '@/components/ui/HelperText';
+import { IconAvatar } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
-import { Remark } from '@/components/ui/Remark';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { goBack } from '@/hooks/navigation';
+import { useAppSelector } from '@/hooks/store';
 import { usePaywall } from '@/hooks/usePaywall';
-import { useSelect } from '@/hooks/useStore';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectIsPro } from '@/lib/store/selectors';
 
 const BENEFITS = [
@@ -21,8 +21,8 @@ const BENEFITS = [
 ] as const;
 
 export function Paywall() {
-  const { t } = useWords();
-  const isPro = useSelect(selectIsPro);
+  const { t } = useTranslation();
+  const isPro = useAppSelector(selectIsPro);
   const {
     kind,
     product,
@@ -33,73 +33,73 @@ export function Paywall() {
 
   return (
     <Page title={t('pro.title')} onBack={goBack}>
-      <Txt
+      <Text
         testID={isPro ? 'paywall-active' : undefined}
-        kind="heading"
-        ink={isPro ? 'money' : 'text'}
-        centred
+        variant="titleMedium"
+        color={isPro ? 'money' : 'text'}
+        centered
         aria-live="polite"
       >
         {t(isPro ? 'pro.thanks' : 'pro.pitch')}
-      </Txt>
-      <RowsCard>
+      </Text>
+      <ListCard>
         {BENEFITS.filter(({ id }) => id !== 'family' || product?.familyShareable).map(
           ({ id, icon }) => (
             <View key={id} accessible style={[layout.inset, layout.row]}>
-              <IconDisc name={icon} />
-              <Txt style={layout.fill}>{t(`pro.${id}`)}</Txt>
+              <IconAvatar name={icon} />
+              <Text style={layout.fill}>{t(`pro.${id}`)}</Text>
             </View>
           ),
         )}
-      </RowsCard>
+      </ListCard>
       {kind ? (
         <View style={layout.stack}>
-          <Remark centred calm testID="paywall-notice">
+          <HelperText centered type="info" testID="paywall-notice">
             {(result === 'nothing' || (result === 'pending' && !isPro)) && t(`pro.${result}`)}
-          </Remark>
+          </HelperText>
           {result === 'error' && (
             <>
-              <Remark centred testID="paywall-error">
+              <HelperText centered testID="paywall-error">
                 {t('pro.error')}
-              </Remark>
-              <ActionButton
+              </HelperText>
+              <Button
                 testID="paywall-retry"
-                look="outlined"
+                mode="outlined"
                 label={t('common.retry')}
                 onPress={() => run(step)}
               />
             </>
           )}
           {!isPro && (
-            <ActionButton
+            <Button
               testID="paywall-buy"
               label={product ? t('pro.buyFor', { price: product.price }) : t('pro.buy')}
-              busy={running && step !== 'restore'}
+              loading={running && step !== 'restore'}
               disabled={!product}
               onPress={() => run('buy')}
             />
           )}
-          <ActionButton
+          <Button
             testID="paywall-restore"
-            look="plain"
+            mode="text"
             label={t('pro.restore')}
-            busy={running && step === 'restore'}
+            loading={running && step === 'restore'}
             onPress={() => run('restore')}
           />
           {kind === 'test' && (
-            <Txt kind="label" ink="muted" centred>
+            <Text variant="labelLarge" color="muted" centered>
               {t('pro.test')}
-            </Txt>
+            </Text>
           )}
         </View>
       ) : (
-        <Txt testID="paywall-no-store" kind="strong" centred>
+        <Text testID="paywall-no-store" variant="titleSmall" centered>
           {t('pro.noStore')}
-        </Txt>
+        </Text>
       )}
-      <Txt kind="detail" ink="muted" centred>
+      <Text variant="bodySmall" color="muted" centered>
         {t('pro.staysFree')}
-      </Txt>
+      </Text>
     </Page>
   );
 }

@@ -1,35 +1,47 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Figure } from '@/components/ui/Figure';
-import { IconTap } from '@/components/ui/IconTap';
+import { AmountText } from '@/components/ui/AmountText';
+import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
 import { goBack } from '@/hooks/navigation';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { formatYen } from '@/lib/domain/money';
-import { useWords } from '@/lib/i18n/useWords';
-import { TOUCH } from '@/lib/theme/tokens';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
 export function AmountHeader({ yen, onPress }: { yen: number; onPress: () => void }) {
-  const { t } = useWords();
-  const width = useColumnWidth() - 2 * TOUCH;
+  const { t } = useTranslation();
+  const width = useColumnWidth() - 2 * MIN_TOUCH_SIZE;
   return (
     <View style={styles.header}>
-      <IconTap testID="record-close" icon="close" label={t('common.close')} onPress={goBack} />
-      <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.amount}>
-        <Figure
+      <IconButton testID="record-close" icon="close" label={t('common.close')} onPress={goBack} />
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPress}
+        style={styles.amount}
+      >
+        <AmountText
           testID="record-amount"
           aria-live="polite"
           size={40}
           width={width}
-          ink={yen ? 'money' : 'muted'}
+          color={yen ? 'money' : 'muted'}
         >
           {formatYen(yen)}
-        </Figure>
-      </Pressable>
+        </AmountText>
+      </Touchable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -8, paddingRight: TOUCH },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -8,
+    paddingRight: MIN_TOUCH_SIZE,
+  },
   amount: { flex: 1, minHeight: 48, alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,17 +2,17 @@ import { memo, useRef } from 'react';
 import { StyleSheet, View, type ScrollView as NativeScrollView } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 
-import { CategoryChoices } from '@/components/categories/CategoryChoices';
+import { CategoryOptions } from '@/components/categories/CategoryOptions';
 import { Chip } from '@/components/ui/Chip';
 import { layout } from '@/components/ui/layout';
-import { useSelect } from '@/hooks/useStore';
-import { useWords } from '@/lib/i18n/useWords';
+import { useAppSelector } from '@/hooks/store';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectCategories } from '@/lib/store/selectors';
-import { TOUCH } from '@/lib/theme/tokens';
+import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
 type Props = {
-  chosenId: string;
+  selectedId: string;
   /** The edited record's own category, which is offered even when hidden. */
   keptId?: string;
   onChange: (changes: { categoryId: string }) => void;
@@ -21,19 +21,19 @@ type Props = {
 
 /** The only part of the sheet that gives way, and scrolls, when room is short. */
 export const CategoryChips = memo(function CategoryChips({
-  chosenId,
+  selectedId,
   keptId,
   onChange,
   onPanel,
 }: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { line } = usePalette();
-  const categories = useSelect(selectCategories).filter(
+  const categories = useAppSelector(selectCategories).filter(
     ({ id, hidden }) => !hidden || id === keptId,
   );
   const scroller = useRef<NativeScrollView>(null);
   const reveal = ({ y }: { y: number }) =>
-    scroller.current?.scrollTo({ y: Math.max(y - TOUCH, 0), animated: false });
+    scroller.current?.scrollTo({ y: Math.max(y - MIN_TOUCH_SIZE, 0), animated: false });
 
   return (
     <ScrollView
@@ -42,12 +42,12 @@ export const CategoryChips = memo(function CategoryChips({
       style={[styles.grid, { borderColor: line }]}
     >
       <View style={[layout.wrap, styles.chips]}>
-        <CategoryChoices
+        <CategoryOptions
           name="category-chip"
           categories={categories}
-          chosenId={chosenId}
+          selectedId={selectedId}
           onReveal={reveal}
-          onChoose={(categoryId) => onChange({ categoryId })}
+          onSelect={(categoryId) => onChange({ categoryId })}
         />
         <Chip
           testID="category-new"
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   grid: {
     flexGrow: 0,
     flexShrink: 1,
-    maxHeight: TOUCH * 5.6,
+    maxHeight: MIN_TOUCH_SIZE * 5.6,
     marginVertical: 2,
     borderTopWidth: 1,
     borderBottomWidth: 1,

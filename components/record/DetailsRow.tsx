@@ -1,14 +1,14 @@
 import { memo } from 'react';
 
-import { Chip, ChipFace } from '@/components/ui/Chip';
-import { ChipStrip } from '@/components/ui/ChipStrip';
+import { Chip, ChipContent } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { useAppSelector } from '@/hooks/store';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
-import { useDateWords } from '@/hooks/useDateWords';
+import { useDateText } from '@/hooks/useDateText';
 import type { RecordDraft } from '@/hooks/useRecordDraft';
-import { useSelect } from '@/hooks/useStore';
 import { dayOf, shiftDay, type Day, type WallTime } from '@/lib/domain/days';
 import { goalTitle } from '@/lib/domain/goals';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { DayPicker } from '@/lib/platform/DayPicker';
 import { selectGoal, selectGoals, selectToday } from '@/lib/store/selectors';
 
@@ -16,7 +16,7 @@ import { selectGoal, selectGoals, selectToday } from '@/lib/store/selectors';
 export type Panel = 'pad' | 'note' | 'goal' | 'category';
 
 type Props = {
-  chosenDay: Day | null;
+  selectedDay: Day | null;
   storedAt?: WallTime;
   goalId: string | null;
   hasNote: boolean;
@@ -25,10 +25,10 @@ type Props = {
   onPanel: (panel: Panel) => void;
 };
 
-const EARLIEST_OFFERED = '2000-01-01';
+const EARLIEST_OFFERED = '2000-01-01' as Day;
 
 export const DetailsRow = memo(function DetailsRow({
-  chosenDay,
+  selectedDay,
   storedAt,
   goalId,
   hasNote,
@@ -36,14 +36,14 @@ export const DetailsRow = memo(function DetailsRow({
   onChange,
   onPanel,
 }: Props) {
-  const { t } = useWords();
-  const dates = useDateWords();
-  const today = useSelect(selectToday);
-  const goal = useSelect((state) => selectGoal(state, goalId));
-  const hasGoals = useSelect((state) =>
+  const { t } = useTranslation();
+  const dates = useDateText();
+  const today = useAppSelector(selectToday);
+  const goal = useAppSelector((state) => selectGoal(state, goalId));
+  const hasGoals = useAppSelector((state) =>
     selectGoals(state).some(({ status }) => status !== 'archived'),
   );
-  const day = chosenDay ?? (storedAt ? dayOf(storedAt) : today);
+  const day = selectedDay ?? (storedAt ? dayOf(storedAt) : today);
   const yesterday = shiftDay(today, -1);
   const dayLabel = day === today ? t('common.today') : dates.short(day);
   const goalLabel = goal ? goalTitle(goal) : t('record.goal');
@@ -51,7 +51,7 @@ export const DetailsRow = memo(function DetailsRow({
   const toggle = (wanted: Panel) => onPanel(panel === wanted ? 'pad' : wanted);
 
   return (
-    <ChipStrip>
+    <ChipRow>
       <DayPicker
         testID="record-date"
         label={t('record.date', { day: dayLabel })}
@@ -60,13 +60,13 @@ export const DetailsRow = memo(function DetailsRow({
         range={{ from: EARLIEST_OFFERED, to: today }}
         onPick={(picked) => onChange(picked > today ? { hint: 'futureDay' } : { day: picked })}
       >
-        <ChipFace icon="calendar-blank-outline" label={dayLabel} />
+        <ChipContent icon="calendar-blank-outline" label={dayLabel} />
       </DayPicker>
       <Chip
         testID="record-yesterday"
         role="checkbox"
         label={t('common.yesterday')}
-        chosen={day === yesterday}
+        selected={day === yesterday}
         onPress={() => onChange({ day: day !== yesterday ? yesterday : storedAt ? today : null })}
       />
       <Chip
@@ -85,6 +85,6 @@ export const DetailsRow = memo(function DetailsRow({
           onPress={() => toggle('goal')}
         />
       )}
-    </ChipStrip>
+    </ChipRow>
   );
 });

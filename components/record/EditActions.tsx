@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 
 import { Chip } from '@/components/ui/Chip';
-import { ChipStrip } from '@/components/ui/ChipStrip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { refOf } from '@/lib/domain/ledger';
 import type { Skip } from '@/lib/domain/model';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { usePalette } from '@/lib/theme/usePalette';
 
 type Props = { skip: Skip; onRepeat: () => void; onDelete: () => void };
 
 export function EditActions({ skip, onRepeat, onDelete }: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { danger } = usePalette();
   return (
-    <ChipStrip centred>
+    <ChipRow centered>
       <Chip
         testID="record-delete"
         icon="trash-can-outline"
@@ -27,6 +27,6 @@ export function EditActions({ skip, onRepeat, onDelete }: Props) {
         label={t('common.share')}
         onPress={() => router.replace({ pathname: '/share', params: refOf(skip) })}
       />
-    </ChipStrip>
+    </ChipRow>
   );
 }

@@ -3,42 +3,42 @@ import { ScrollView } from 'react-native-actions-sheet';
 
 import { Chip } from '@/components/ui/Chip';
 import { layout } from '@/components/ui/layout';
-import { Txt } from '@/components/ui/Txt';
-import { useSelect } from '@/hooks/useStore';
+import { Text } from '@/components/ui/Text';
+import { useAppSelector } from '@/hooks/store';
 import { goalTitle } from '@/lib/domain/goals';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectGoals } from '@/lib/store/selectors';
 
 type Props = {
-  chosenId: string | null;
+  selectedId: string | null;
   keptId?: string | null;
-  onChoose: (id: string | null) => void;
+  onSelect: (id: string | null) => void;
 };
 
-export function GoalPanel({ chosenId, keptId, onChoose }: Props) {
-  const { t } = useWords();
-  const goals = useSelect(selectGoals).filter(
+export function GoalPanel({ selectedId, keptId, onSelect }: Props) {
+  const { t } = useTranslation();
+  const goals = useAppSelector(selectGoals).filter(
     ({ id, status }) => status !== 'archived' || id === keptId,
   );
   return (
     <ScrollView style={styles.panel} keyboardShouldPersistTaps="handled">
-      <Txt kind="detail" ink="muted" style={styles.label}>
+      <Text variant="bodySmall" color="muted" style={styles.label}>
         {t('record.countToward')}
-      </Txt>
+      </Text>
       <View role="radiogroup" aria-label={t('record.countToward')} style={layout.wrap}>
         <Chip
           testID="goal-chip-none"
           label={t('record.noGoal')}
-          chosen={chosenId === null}
-          onPress={() => onChoose(null)}
+          selected={selectedId === null}
+          onPress={() => onSelect(null)}
         />
         {goals.map((each) => (
           <Chip
             key={each.id}
             testID={`goal-chip-${each.id}`}
             label={goalTitle(each)}
-            chosen={each.id === chosenId}
-            onPress={() => onChoose(each.id)}
+            selected={each.id === selectedId}
+            onPress={() => onSelect(each.id)}
           />
         ))}
       </View>

@@ -1,30 +1,30 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
-import { Field } from '@/components/ui/Field';
+import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
-import { useSelect } from '@/hooks/useStore';
+import { TextField } from '@/components/ui/TextField';
+import { useAppSelector } from '@/hooks/store';
 import { useSubmit } from '@/hooks/useSubmit';
 import { GENERIC_ICON } from '@/lib/domain/appearance';
 import { leastUsedColor } from '@/lib/domain/categories';
 import { TEXT_LIMITS } from '@/lib/domain/text';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectCategories } from '@/lib/store/selectors';
 import { addCategory } from '@/lib/store/thunks/categories';
 
 type Props = { onAdded: (id: string) => void; onCancel: () => void };
 
 export function NewCategoryPanel({ onAdded, onCancel }: Props) {
-  const { t } = useWords();
-  const { busy, message, submit, clearProblem } = useSubmit();
-  const colorKey = useSelect((state) => leastUsedColor(selectCategories(state)));
+  const { t } = useTranslation();
+  const { busy, message, submit, clearError } = useSubmit();
+  const colorKey = useAppSelector((state) => leastUsedColor(selectCategories(state)));
   const [name, setName] = useState('');
   const add = () => submit(addCategory({ name, colorKey, iconKey: GENERIC_ICON }, onAdded));
 
   return (
     <>
-      <Field
+      <TextField
         flush
         autoFocus
         testID="category-name"
@@ -38,15 +38,15 @@ export function NewCategoryPanel({ onAdded, onCancel }: Props) {
         onSubmitEditing={add}
         onChangeText={(text) => {
           setName(text);
-          clearProblem();
+          clearError();
         }}
       />
       <View style={layout.row}>
-        <ActionButton look="plain" label={t('common.cancel')} onPress={onCancel} />
-        <ActionButton
+        <Button mode="text" label={t('common.cancel')} onPress={onCancel} />
+        <Button
           testID="category-save"
           label={t('common.add')}
-          busy={busy}
+          loading={busy}
           onPress={add}
           style={layout.fill}
         />

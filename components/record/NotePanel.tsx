@@ -1,14 +1,14 @@
-import { Field } from '@/components/ui/Field';
-import { IconTap } from '@/components/ui/IconTap';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextField } from '@/components/ui/TextField';
 import { TEXT_LIMITS } from '@/lib/domain/text';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 type Props = { note: string; onChange: (changes: { note: string }) => void; onDone: () => void };
 
 export function NotePanel({ note, onChange, onDone }: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
-    <Field
+    <TextField
       flush
       autoFocus
       testID="record-note"
@@ -18,8 +18,8 @@ export function NotePanel({ note, onChange, onDone }: Props) {
       value={note}
       onChangeText={(text) => onChange({ note: text })}
       onSubmitEditing={onDone}
-      trailing={
-        <IconTap
+      right={
+        <IconButton
           testID="record-note-done"
           icon="dialpad"
           label={t('record.backToPad')}

@@ -2,44 +2,48 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { PadKey } from '@/lib/domain/money';
-import { useWords } from '@/lib/i18n/useWords';
-import { tick } from '@/lib/platform/haptics';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import { tapHaptic } from '@/lib/platform/haptics';
 import { themedStyles } from '@/lib/theme/themedStyles';
-import { TOUCH } from '@/lib/theme/tokens';
+import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
 const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '00', '0'] as const;
 
 export const NumberPad = memo(function NumberPad({ onKey }: { onKey: (key: PadKey) => void }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { text } = usePalette();
   const fills = useFills();
-  const height = Math.round(Math.min(Math.max(useWindowDimensions().height * 0.068, TOUCH), 58));
+  const height = Math.round(
+    Math.min(Math.max(useWindowDimensions().height * 0.068, MIN_TOUCH_SIZE), 58),
+  );
 
   function press(key: PadKey) {
-    tick();
+    tapHaptic();
     onKey(key);
   }
 
   return (
     <View style={styles.pad}>
       {DIGITS.map((key) => (
-        <Tap
+        <Touchable
           key={key}
           testID={`pad-${key}`}
+          tapMode="every"
           onPress={() => press(key)}
           style={[styles.key, fills.digit, { height }]}
         >
-          <Txt kind="title" maxFontSizeMultiplier={1.3} style={styles.digit}>
+          <Text variant="titleLarge" maxFontSizeMultiplier={1.3} style={styles.digit}>
             {key}
-          </Txt>
-        </Tap>
+          </Text>
+        </Touchable>
       ))}
-      <Tap
+      <Touchable
         testID="pad-delete"
+        tapMode="every"
         aria-label={t('record.deleteDigit')}
         accessibilityActions={[{ name: 'clear', label: t('record.clear') }]}
         onAccessibilityAction={() => press('clear')}
@@ -48,7 +52,7 @@ export const NumberPad = memo(function NumberPad({ onKey }: { onKey: (key: PadKe
         style={[styles.key, { height }]}
       >
         <Icon name="backspace-outline" size={24} color={text} />
-      </Tap>
+      </Touchable>
     </View>
   );
 });
@@ -59,4 +63,4 @@ const styles = StyleSheet.create({
   digit: { fontWeight: '500', userSelect: 'none' },
 });
 
-const useFills = themedStyles(({ wash }) => ({ digit: { backgroundColor: wash } }));
+const useFills = themedStyles(({ subtle }) => ({ digit: { backgroundColor: subtle } }));

@@ -1,8 +1,8 @@
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { openBlankRecord } from '@/hooks/navigation';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function RecordButton({ testID }: { testID: string }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return <FloatingButton testID={testID} label={t('record.open')} onPress={openBlankRecord} />;
 }

@@ -1,20 +1,20 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
-import { Question } from '@/components/ui/Question';
-import { Remark } from '@/components/ui/Remark';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { HelperText } from '@/components/ui/HelperText';
 import { goBack } from '@/hooks/navigation';
+import { useAppSelector } from '@/hooks/store';
 import { useRecordDraft, type RecordParams } from '@/hooks/useRecordDraft';
-import { useSelect } from '@/hooks/useStore';
 import { useSubmit } from '@/hooks/useSubmit';
 import { refOf } from '@/lib/domain/ledger';
 import { formatYen, LARGE_AMOUNT } from '@/lib/domain/money';
 import { fitsLength, TEXT_LIMITS } from '@/lib/domain/text';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { HardwareKeys } from '@/lib/platform/HardwareKeys';
-import { selectListedFrom } from '@/lib/store/selectors';
-import type { Change } from '@/lib/store/thunks/commit';
+import { selectHistoryStart } from '@/lib/store/selectors';
+import type { WriteThunk } from '@/lib/store/thunks/commit';
 import { deleteSkip, editSkip, recordSkip, repeatSkip } from '@/lib/store/thunks/skips';
 
 import { AmountHeader } from './AmountHeader';
@@ -30,13 +30,13 @@ import { UsualAmounts } from './UsualAmounts';
 type Props = { params: RecordParams; onTypedText: (typed: boolean) => void; onDone: () => void };
 
 export function RecordForm({ params, onTypedText, onDone }: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { draft, editing, hasTypedNote, change, pressKey } = useRecordDraft(params);
   const { busy, message, submit } = useSubmit();
 
-  const listedFrom = useSelect(selectListedFrom);
+  const historyStart = useAppSelector(selectHistoryStart);
   const [panel, setPanel] = useState<Panel>('pad');
-  const [unconfirmed, setUnconfirmed] = useState<{ saving: Change } | null>(null);
+  const [unconfirmed, setUnconfirmed] = useState<{ saving: WriteThunk } | null>(null);
 
   useEffect(() => onTypedText(hasTypedNote), [onTypedText, hasTypedNote]);
 
@@ -46,7 +46,7 @@ export function RecordForm({ params, onTypedText, onDone }: Props) {
   const typing = panel === 'note' || panel === 'category';
   const showPad = () => setPanel('pad');
 
-  function saveWith(saving: Change) {
+  function saveWith(saving: WriteThunk) {
     if (!canSave) return;
     if (draft.amountYen >= LARGE_AMOUNT && draft.amountYen !== editing?.amountYen)
       setUnconfirmed({ saving });
@@ -74,7 +74,7 @@ export function RecordForm({ params, onTypedText, onDone }: Props) {
           <UsualAmounts categoryId={draft.categoryId} onChange={change} />
         ))}
       <CategoryChips
-        chosenId={draft.categoryId}
+        selectedId={draft.categoryId}
         keptId={editing?.categoryId}
         onChange={change}
         onPanel={setPanel}
@@ -90,7 +90,7 @@ export function RecordForm({ params, onTypedText, onDone }: Props) {
       ) : (
         <>
           <DetailsRow
-            chosenDay={draft.day}
+            selectedDay={draft.day}
             storedAt={editing?.occurredAt}
             goalId={draft.goalId}
             hasNote={draft.note.trim() !== ''}
@@ -102,33 +102,33 @@ export function RecordForm({ params, onTypedText, onDone }: Props) {
           {panel === 'note' && <NotePanel note={draft.note} onChange={change} onDone={showPad} />}
           {panel === 'goal' && (
             <GoalPanel
-              chosenId={draft.goalId}
+              selectedId={draft.goalId}
               keptId={editing?.goalId}
-              onChoose={(goalId) => {
+              onSelect={(goalId) => {
                 change({ goalId });
                 showPad();
               }}
             />
           )}
           <View style={styles.foot}>
-            <Remark centred testID="record-error">
+            <HelperText centered testID="record-error">
               {error}
-            </Remark>
-            <Remark centred calm>
-              {!error && draft.day !== null && draft.day < listedFrom && t('record.beforeWindow')}
-            </Remark>
-            <ActionButton
+            </HelperText>
+            <HelperText centered type="info">
+              {!error && draft.day !== null && draft.day < historyStart && t('record.beforeWindow')}
+            </HelperText>
+            <Button
               testID="record-save"
               label={t('common.save')}
               disabled={!canSave}
-              busy={busy}
+              loading={busy}
               onPress={save}
             />
           </View>
         </>
       )}
       {unconfirmed && (
-        <Question
+        <ConfirmDialog
           title={t('record.largeTitle', { amount: formatYen(draft.amountYen) })}
           body={t('record.largeBody')}
           onCancel={() => setUnconfirmed(null)}

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
-import { DiscardQuestion } from '@/components/ui/DiscardQuestion';
-import { Sheet } from '@/components/ui/Sheet';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { goBack } from '@/hooks/navigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { RecordParams } from '@/hooks/useRecordDraft';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { RecordForm } from './RecordForm';
 
 /** The draft lives in the form, so that a key press does not redraw the sheet around it. */
 export function RecordSheet({ params }: { params: RecordParams }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [hasTypedText, setHasTypedText] = useState(false);
   const guard = useDiscardGuard(hasTypedText);
 
@@ -23,7 +23,7 @@ export function RecordSheet({ params }: { params: RecordParams }) {
 
   return (
     <>
-      <Sheet
+      <BottomSheet
         label={t(params.id ? 'record.editTitle' : 'record.title')}
         guarded={hasTypedText}
         onClose={goBack}
@@ -34,8 +34,8 @@ export function RecordSheet({ params }: { params: RecordParams }) {
           onTypedText={setHasTypedText}
           onDone={guard.leave}
         />
-      </Sheet>
-      <DiscardQuestion guard={guard} />
+      </BottomSheet>
+      <DiscardDialog guard={guard} />
     </>
   );
 }

@@ -2,35 +2,39 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { ChipStrip } from '@/components/ui/ChipStrip';
-import { Txt } from '@/components/ui/Txt';
-import { useSelect } from '@/hooks/useStore';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Text } from '@/components/ui/Text';
+import { useAppSelector } from '@/hooks/store';
 import { usualAmounts } from '@/lib/domain/habits';
 import { formatYen } from '@/lib/domain/money';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectLedger, selectToday } from '@/lib/store/selectors';
-import { TOUCH } from '@/lib/theme/tokens';
+import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
 type Props = { categoryId: string; onChange: (changes: { amountYen: number }) => void };
 
 /** Keeps its height with or without amounts, so that changing category moves nothing. */
 export const UsualAmounts = memo(function UsualAmounts({ categoryId, onChange }: Props) {
-  const { t } = useWords();
-  const amounts = usualAmounts(useSelect(selectLedger), useSelect(selectToday), categoryId);
+  const { t } = useTranslation();
+  const amounts = usualAmounts(
+    useAppSelector(selectLedger),
+    useAppSelector(selectToday),
+    categoryId,
+  );
   if (amounts.length === 0) {
     return (
       <View style={styles.prompt}>
-        <Txt ink="muted" centred maxFontSizeMultiplier={1.2}>
+        <Text color="muted" centered maxFontSizeMultiplier={1.2}>
           {t('record.prompt')}
-        </Txt>
+        </Text>
       </View>
     );
   }
   return (
-    <ChipStrip centred>
-      <Txt kind="detail" ink="muted" maxFontSizeMultiplier={1.4}>
+    <ChipRow centered>
+      <Text variant="bodySmall" color="muted" maxFontSizeMultiplier={1.4}>
         {t('record.usual')}
-      </Txt>
+      </Text>
       {amounts.map((amountYen) => (
         <Chip
           key={amountYen}
@@ -39,8 +43,8 @@ export const UsualAmounts = memo(function UsualAmounts({ categoryId, onChange }:
           onPress={() => onChange({ amountYen })}
         />
       ))}
-    </ChipStrip>
+    </ChipRow>
   );
 });
 
-const styles = StyleSheet.create({ prompt: { height: TOUCH, justifyContent: 'center' } });
+const styles = StyleSheet.create({ prompt: { height: MIN_TOUCH_SIZE, justifyContent: 'center' } });

@@ -1,33 +1,33 @@
 import Constants from 'expo-constants';
 import { View } from 'react-native';
 
-import { RowsCard } from '@/components/ui/Card';
-import { IconDisc } from '@/components/ui/Icon';
+import { ListCard } from '@/components/ui/Card';
+import { IconAvatar } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { goBack } from '@/hooks/navigation';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function AboutScreen() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <Page title={t('settings.about')} onBack={goBack}>
       <View style={layout.centre}>
-        <IconDisc name="sprout" size={56} />
-        <Txt kind="heading" centred>
+        <IconAvatar name="sprout" size={56} />
+        <Text variant="titleMedium" centered>
           {t('common.appName')}
-        </Txt>
-        <Txt ink="muted">{t('about.version', { version: Constants.expoConfig?.version })}</Txt>
+        </Text>
+        <Text color="muted">{t('about.version', { version: Constants.expoConfig?.version })}</Text>
       </View>
-      <RowsCard>
+      <ListCard>
         {(['privacy', 'noAds'] as const).map((promise) => (
           <View key={promise} style={layout.inset}>
-            <Txt kind="strong">{t(`about.${promise}`)}</Txt>
-            <Txt ink="muted">{t(`about.${promise}Body`)}</Txt>
+            <Text variant="titleSmall">{t(`about.${promise}`)}</Text>
+            <Text color="muted">{t(`about.${promise}Body`)}</Text>
           </View>
         ))}
-      </RowsCard>
+      </ListCard>
     </Page>
   );
 }

@@ -1,10 +1,11 @@
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
 import { goBack } from '@/hooks/navigation';
-import { useSelect } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/store';
+import { clockOf, dayOf } from '@/lib/domain/days';
 import { formatDate } from '@/lib/i18n/dates';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { exportBackup } from '@/lib/store/thunks/backup';
 
 import { EraseButton } from './EraseButton';
@@ -12,28 +13,28 @@ import { ExportButton } from './ExportButton';
 import { ImportButton } from './ImportButton';
 
 export function BackupScreen() {
-  const { t } = useWords();
-  const last = useSelect((state) => state.saved.install.lastExportAt);
+  const { t } = useTranslation();
+  const last = useAppSelector((state) => state.persisted.device.lastExportAt);
   return (
     <Page title={t('backup.title')} onBack={goBack}>
       <Card padded>
-        <Txt ink="muted">{t('backup.exportBody')}</Txt>
-        <Txt testID="backup-last" kind="label" aria-live="polite">
+        <Text color="muted">{t('backup.exportBody')}</Text>
+        <Text testID="backup-last" variant="labelLarge" aria-live="polite">
           {last
             ? t('backup.lastExport', {
-                when: `${formatDate(t, last, 'dayYear')} ${last.slice(11, 16)}`,
+                when: `${formatDate(t, dayOf(last), 'dayYear')} ${clockOf(last)}`,
               })
             : t('backup.neverExported')}
-        </Txt>
+        </Text>
         {last && (
-          <Txt kind="detail" ink="muted">
+          <Text variant="bodySmall" color="muted">
             {t('backup.checkSaved')}
-          </Txt>
+          </Text>
         )}
         <ExportButton testID="backup-export" label={t('backup.export')} exporting={exportBackup} />
       </Card>
       <Card padded>
-        <Txt ink="muted">{t('backup.importBody')}</Txt>
+        <Text color="muted">{t('backup.importBody')}</Text>
         <ImportButton label={t('backup.import')} />
       </Card>
       <EraseButton

@@ -1,45 +1,45 @@
 import { useState } from 'react';
 
-import { ActionButton } from '@/components/ui/ActionButton';
-import { Question } from '@/components/ui/Question';
-import { Remark } from '@/components/ui/Remark';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { HelperText } from '@/components/ui/HelperText';
 import { useSubmit } from '@/hooks/useSubmit';
-import { useWords } from '@/lib/i18n/useWords';
-import { eraseEverything } from '@/lib/store/thunks/backup';
-import type { Change } from '@/lib/store/thunks/commit';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import { eraseAllData } from '@/lib/store/thunks/backup';
+import type { WriteThunk } from '@/lib/store/thunks/commit';
 
 import { ExportButton } from './ExportButton';
 
-type Props = { label: string; exportLabel: string; exporting: () => Change };
+type Props = { label: string; exportLabel: string; exporting: () => WriteThunk };
 
-function EraseQuestion({
+function EraseDialog({
   exportLabel,
   exporting,
   onClose,
 }: Omit<Props, 'label'> & { onClose: () => void }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { busy, message, submit } = useSubmit();
   return (
-    <Question
+    <ConfirmDialog
       title={t('backup.eraseTitle')}
       body={t('backup.eraseBody')}
       onCancel={onClose}
-      outcome={<Remark>{message}</Remark>}
+      outcome={<HelperText>{message}</HelperText>}
       confirm={{
         label: t('common.delete'),
         testID: 'erase-confirm',
         danger: true,
-        busy,
-        onPress: () => submit(eraseEverything(), onClose),
+        loading: busy,
+        onPress: () => submit(eraseAllData(), onClose),
       }}
     >
       <ExportButton
         testID="erase-export"
-        look="outlined"
+        mode="outlined"
         label={exportLabel}
         exporting={exporting}
       />
-    </Question>
+    </ConfirmDialog>
   );
 }
 
@@ -47,14 +47,14 @@ export function EraseButton({ label, ...question }: Props) {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <ActionButton
+      <Button
         testID="erase-open"
-        look="outlined"
+        mode="outlined"
         danger
         label={label}
         onPress={() => setAsking(true)}
       />
-      {asking && <EraseQuestion {...question} onClose={() => setAsking(false)} />}
+      {asking && <EraseDialog {...question} onClose={() => setAsking(false)} />}
     </>
   );
 }

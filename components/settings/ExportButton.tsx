@@ -1,22 +1,22 @@
-import { ActionButton } from '@/components/ui/ActionButton';
-import { Remark } from '@/components/ui/Remark';
+import { Button } from '@/components/ui/Button';
+import { HelperText } from '@/components/ui/HelperText';
 import { afterPaint } from '@/hooks/afterPaint';
 import { useSubmit } from '@/hooks/useSubmit';
-import type { Change } from '@/lib/store/thunks/commit';
+import type { WriteThunk } from '@/lib/store/thunks/commit';
 
-type Props = { label: string; testID: string; look?: 'outlined'; exporting: () => Change };
+type Props = { label: string; testID: string; mode?: 'outlined'; exporting: () => WriteThunk };
 
 export function ExportButton({ exporting, ...button }: Props) {
   const { busy, message, submit } = useSubmit();
   return (
     <>
-      <ActionButton
+      <Button
         {...button}
         icon="tray-arrow-up"
-        busy={busy}
+        loading={busy}
         onPress={() => submit(afterPaint(exporting()))}
       />
-      <Remark testID="export-error">{message}</Remark>
+      <HelperText testID="export-error">{message}</HelperText>
     </>
   );
 }

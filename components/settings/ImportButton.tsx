@@ -1,95 +1,103 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/ActionButton';
-import { Question } from '@/components/ui/Question';
-import { Remark } from '@/components/ui/Remark';
-import { Txt } from '@/components/ui/Txt';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { HelperText } from '@/components/ui/HelperText';
+import { Text } from '@/components/ui/Text';
 import { afterPaint } from '@/hooks/afterPaint';
-import { useSelect, useSend } from '@/hooks/useStore';
+import { useAppSelector, useAppDispatch } from '@/hooks/store';
 import { useSubmit } from '@/hooks/useSubmit';
-import type { BackupReading } from '@/lib/domain/backup/read';
-import type { Book } from '@/lib/domain/model';
+import type { BackupResult } from '@/lib/domain/backup/read';
+import type { UserData } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
 import { summariseAll } from '@/lib/domain/totals';
-import { refusalWords } from '@/lib/i18n/refusalWords';
-import { useWords } from '@/lib/i18n/useWords';
-import { selectBook } from '@/lib/store/selectors';
+import { importErrorText } from '@/lib/i18n/importErrorText';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import { selectUserData } from '@/lib/store/selectors';
 import { importBackup, pickBackup } from '@/lib/store/thunks/backup';
 
-function Contents({ label, book, testID }: { label: string; book: Book | null; testID: string }) {
-  const { t } = useWords();
-  const all = book && summariseAll(book.ledger);
+function Contents({
+  label,
+  userData,
+  testID,
+}: {
+  label: string;
+  userData: UserData | null;
+  testID: string;
+}) {
+  const { t } = useTranslation();
+  const all = userData && summariseAll(userData.ledger);
   return (
     <View accessible>
-      <Txt kind="detail" ink="muted">
+      <Text variant="bodySmall" color="muted">
         {label}
-      </Txt>
-      <Txt testID={testID} kind="strong">
-        {book && all
+      </Text>
+      <Text testID={testID} variant="titleSmall">
+        {userData && all
           ? [
               t('common.records', { count: all.count }),
               formatYen(all.yen),
-              t('backup.goals', { count: book.goals.length }),
+              t('backup.goals', { count: userData.goals.length }),
             ].join(' · ')
           : t('backup.unreadableData')}
-      </Txt>
+      </Text>
     </View>
   );
 }
 
-function ReplaceQuestion({ book, onClose }: { book: Book; onClose: () => void }) {
-  const { t } = useWords();
+function ReplaceDialog({ userData, onClose }: { userData: UserData; onClose: () => void }) {
+  const { t } = useTranslation();
   const { busy, message, submit } = useSubmit();
-  const current = useSelect((state) =>
-    state.session.phase === 'ready' ? selectBook(state) : null,
+  const current = useAppSelector((state) =>
+    state.session.phase === 'ready' ? selectUserData(state) : null,
   );
   return (
-    <Question
+    <ConfirmDialog
       title={t('backup.replaceTitle')}
       body={t('backup.replaceBody')}
       onCancel={onClose}
-      outcome={<Remark testID="backup-error">{message}</Remark>}
+      outcome={<HelperText testID="backup-error">{message}</HelperText>}
       confirm={{
         label: t('backup.replace'),
         testID: 'backup-confirm',
         danger: true,
-        busy,
-        onPress: () => submit(afterPaint(importBackup(book)), onClose),
+        loading: busy,
+        onPress: () => submit(afterPaint(importBackup(userData)), onClose),
       }}
     >
-      <Contents testID="backup-current" label={t('backup.onDevice')} book={current} />
-      <Contents testID="backup-incoming" label={t('backup.inFile')} book={book} />
-    </Question>
+      <Contents testID="backup-current" label={t('backup.onDevice')} userData={current} />
+      <Contents testID="backup-incoming" label={t('backup.inFile')} userData={userData} />
+    </ConfirmDialog>
   );
 }
 
 export function ImportButton({ label }: { label: string }) {
-  const { t } = useWords();
-  const send = useSend();
-  const [reading, setReading] = useState<BackupReading | 'running' | null>(null);
-  const { book, refusal } =
-    reading === 'running' || !reading ? { book: undefined, refusal: undefined } : reading;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [reading, setReading] = useState<BackupResult | 'running' | null>(null);
+  const { userData, importError } =
+    reading === 'running' || !reading ? { userData: undefined, importError: undefined } : reading;
 
   async function pick() {
     setReading('running');
-    setReading(await send(pickBackup()));
+    setReading(await dispatch(pickBackup()));
   }
 
   return (
     <>
-      <ActionButton
+      <Button
         testID="backup-import"
-        look="outlined"
+        mode="outlined"
         icon="tray-arrow-down"
         label={label}
-        busy={reading === 'running'}
+        loading={reading === 'running'}
         onPress={pick}
       />
-      <Remark testID="backup-error">
-        {refusal && `${t('backup.invalid')}\n${refusalWords(t, refusal)}`}
-      </Remark>
-      {book && <ReplaceQuestion book={book} onClose={() => setReading(null)} />}
+      <HelperText testID="backup-error">
+        {importError && `${t('backup.invalid')}\n${importErrorText(t, importError)}`}
+      </HelperText>
+      {userData && <ReplaceDialog userData={userData} onClose={() => setReading(null)} />}
     </>
   );
 }

@@ -1,89 +1,89 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { RowsCard } from '@/components/ui/Card';
-import { Icon, IconDisc } from '@/components/ui/Icon';
+import { ListCard } from '@/components/ui/Card';
+import { Icon, IconAvatar } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
-import { ListRow, SwitchRow } from '@/components/ui/ListRow';
-import { Page } from '@/components/ui/Page';
-import { Pills } from '@/components/ui/Pills';
-import { Txt } from '@/components/ui/Txt';
+import { ListItem, SwitchItem } from '@/components/ui/ListItem';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TabPage } from '@/components/ui/TabPage';
+import { Text } from '@/components/ui/Text';
 import { openPaywall } from '@/hooks/navigation';
-import { useSelect, useSend } from '@/hooks/useStore';
+import { useAppSelector, useAppDispatch } from '@/hooks/store';
 import { WEEK_STARTS } from '@/lib/domain/days';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectIsPro, selectSettings } from '@/lib/store/selectors';
 import { changeSettings } from '@/lib/store/thunks/settings';
 
 export function SettingsScreen() {
-  const { t } = useWords();
-  const send = useSend();
-  const isPro = useSelect(selectIsPro);
-  const { themeColor, themeTone, weekStart, diagnosticsEnabled } = useSelect(selectSettings);
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isPro = useAppSelector(selectIsPro);
+  const { themeColor, themeTone, weekStart, diagnosticsEnabled } = useAppSelector(selectSettings);
   return (
-    <Page title={t('tabs.settings')}>
-      <RowsCard>
-        <ListRow
+    <TabPage title={t('tabs.settings')}>
+      <ListCard>
+        <ListItem
           testID="settings-categories"
-          leading={<IconDisc name="shape-outline" />}
+          left={<IconAvatar name="shape-outline" />}
           title={t('categories.title')}
-          detail={t('settings.categoriesHint')}
+          description={t('settings.categoriesHint')}
           onPress={() => router.navigate('/settings/categories')}
         />
-        <ListRow
+        <ListItem
           testID="settings-theme"
-          leading={<IconDisc name="palette-outline" />}
+          left={<IconAvatar name="palette-outline" />}
           title={t('settings.theme')}
-          detail={
+          description={
             isPro
               ? `${t(`colours.${themeColor}`)} · ${t(`tones.${themeTone}`)}`
               : t('settings.themeLocked')
           }
-          trailing={isPro ? undefined : <Icon name="lock-outline" />}
+          right={isPro ? undefined : <Icon name="lock-outline" />}
           onPress={isPro ? () => router.navigate('/settings/theme') : openPaywall}
         />
         <View style={[layout.inset, layout.stack]}>
-          <Txt kind="strong">{t('settings.weekStart')}</Txt>
-          <Pills
+          <Text variant="titleSmall">{t('settings.weekStart')}</Text>
+          <SegmentedControl
             name="week"
             label={t('settings.weekStart')}
             options={WEEK_STARTS}
-            chosen={weekStart}
+            selected={weekStart}
             labelOf={(day) => t(`settings.${day}`)}
-            onChoose={(day) => send(changeSettings({ weekStart: day }))}
+            onSelect={(day) => dispatch(changeSettings({ weekStart: day }))}
           />
         </View>
-      </RowsCard>
-      <RowsCard>
-        <ListRow
+      </ListCard>
+      <ListCard>
+        <ListItem
           testID="settings-backup"
-          leading={<IconDisc name="database-outline" />}
+          left={<IconAvatar name="database-outline" />}
           title={t('backup.title')}
-          detail={t('settings.backupHint')}
+          description={t('settings.backupHint')}
           onPress={() => router.navigate('/settings/backup')}
         />
-        <ListRow
+        <ListItem
           testID="settings-pro"
-          leading={<IconDisc name="star-four-points-outline" />}
+          left={<IconAvatar name="star-four-points-outline" />}
           title={t('pro.title')}
-          detail={t(isPro ? 'pro.active' : 'settings.proHint')}
+          description={t(isPro ? 'pro.active' : 'settings.proHint')}
           onPress={openPaywall}
         />
-      </RowsCard>
-      <RowsCard>
-        <SwitchRow
+      </ListCard>
+      <ListCard>
+        <SwitchItem
           testID="settings-diagnostics"
           title={t('settings.diagnostics')}
-          detail={t('settings.diagnosticsHint')}
-          on={diagnosticsEnabled}
-          onChange={(on) => send(changeSettings({ diagnosticsEnabled: on }))}
+          description={t('settings.diagnosticsHint')}
+          value={diagnosticsEnabled}
+          onValueChange={(on) => dispatch(changeSettings({ diagnosticsEnabled: on }))}
         />
-        <ListRow
+        <ListItem
           testID="settings-about"
           title={t('settings.about')}
           onPress={() => router.navigate('/settings/about')}
         />
-      </RowsCard>
-    </Page>
+      </ListCard>
+    </TabPage>
   );
 }

@@ -1,48 +1,48 @@
 import { View } from 'react-native';
 
-import { RowsCard } from '@/components/ui/Card';
-import { Invitation } from '@/components/ui/Invitation';
+import { ListCard } from '@/components/ui/Card';
+import { ColorPicker } from '@/components/ui/ColorPicker';
+import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { layout } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
-import { Pills } from '@/components/ui/Pills';
-import { Swatches } from '@/components/ui/Swatches';
-import { Txt } from '@/components/ui/Txt';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
 import { goBack, openPaywall } from '@/hooks/navigation';
-import { useSelect, useSend } from '@/hooks/useStore';
+import { useAppSelector, useAppDispatch } from '@/hooks/store';
 import { TONES } from '@/lib/domain/appearance';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectIsPro, selectSettings } from '@/lib/store/selectors';
 import { changeSettings } from '@/lib/store/thunks/settings';
 
 export function ThemeScreen() {
-  const { t } = useWords();
-  const send = useSend();
-  const isPro = useSelect(selectIsPro);
-  const { themeColor, themeTone } = useSelect(selectSettings);
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isPro = useAppSelector(selectIsPro);
+  const { themeColor, themeTone } = useAppSelector(selectSettings);
   return (
     <Page title={t('settings.theme')} onBack={goBack}>
       {isPro ? (
-        <RowsCard>
-          <Swatches
-            chosen={themeColor}
-            onChoose={(key) => send(changeSettings({ themeColor: key }))}
+        <ListCard>
+          <ColorPicker
+            selected={themeColor}
+            onSelect={(key) => dispatch(changeSettings({ themeColor: key }))}
           />
           <View style={layout.inset}>
-            <Txt kind="detail" ink="muted">
+            <Text variant="bodySmall" color="muted">
               {t('settings.tone')}
-            </Txt>
-            <Pills
+            </Text>
+            <SegmentedControl
               name="tone"
               label={t('settings.tone')}
               options={TONES}
-              chosen={themeTone}
+              selected={themeTone}
               labelOf={(tone) => t(`tones.${tone}`)}
-              onChoose={(tone) => send(changeSettings({ themeTone: tone }))}
+              onSelect={(tone) => dispatch(changeSettings({ themeTone: tone }))}
             />
           </View>
-        </RowsCard>
+        </ListCard>
       ) : (
-        <Invitation
+        <EmptyMessage
           icon="lock-outline"
           body={t('settings.themeLocked')}
           action={t('pro.see')}

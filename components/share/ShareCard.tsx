@@ -2,25 +2,25 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { Ref } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 
-import { Icon, IconDisc } from '@/components/ui/Icon';
+import { Icon, IconAvatar } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
-import { ProgressTrack } from '@/components/ui/ProgressTrack';
-import { useSelect } from '@/hooks/useStore';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useAppSelector } from '@/hooks/store';
 import { maskYen } from '@/lib/domain/money';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectStreak } from '@/lib/store/selectors';
 import { cardGradient } from '@/lib/theme/palette';
-import { TYPE } from '@/lib/theme/tokens';
+import { TYPOGRAPHY } from '@/lib/theme/tokens';
 
-import type { CardWords } from './useCardWords';
+import type { CardText } from './useCardText';
 
-type Props = { words: CardWords; hidesAmounts: boolean; hidesTotal: boolean; ref: Ref<View> };
+type Props = { words: CardText; hidesAmounts: boolean; hidesTotal: boolean; ref: Ref<View> };
 
 const WHITE = '#FFFFFF';
 
 export function ShareCard({ words, hidesAmounts, hidesTotal, ref }: Props) {
-  const { t } = useWords();
-  const streak = useSelect(selectStreak).current;
+  const { t } = useTranslation();
+  const streak = useAppSelector(selectStreak).current;
 
   // Every line passes through here, so no yen figure can escape the mask. A picture does not follow the text size.
   const line = (text: string, style: TextStyle) => (
@@ -33,18 +33,18 @@ export function ShareCard({ words, hidesAmounts, hidesTotal, ref }: Props) {
     <View ref={ref} collapsable={false} testID="share-card">
       <LinearGradient colors={cardGradient(words.colorKey)} style={styles.card}>
         <View style={styles.middle}>
-          <IconDisc name={words.icon} color={WHITE} size={52} />
-          {line(words.caption, TYPE.strong)}
+          <IconAvatar name={words.icon} color={WHITE} size={52} />
+          {line(words.caption, TYPOGRAPHY.titleSmall)}
           {line(words.headline, words.headline.length > 10 ? styles.longHeadline : styles.headline)}
           {words.percent !== undefined && (
             <View style={styles.progress}>
-              <ProgressTrack percent={words.percent} color={WHITE} trackColor={`${WHITE}40`} />
+              <ProgressBar percent={words.percent} color={WHITE} trackColor={`${WHITE}40`} />
             </View>
           )}
-          {!hidesTotal && line(words.total, TYPE.body)}
+          {!hidesTotal && line(words.total, TYPOGRAPHY.bodyMedium)}
           <View style={layout.tightRow}>
             <Icon name="fire" size={18} color={WHITE} />
-            {line(t('share.streak', { count: streak }), TYPE.label)}
+            {line(t('share.streak', { count: streak }), TYPOGRAPHY.labelLarge)}
           </View>
         </View>
         {line(t('common.appName'), styles.wordmark)}

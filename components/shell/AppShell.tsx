@@ -1,29 +1,36 @@
 import { useState } from 'react';
 import { Provider } from 'react-redux';
 
-import { useSelect } from '@/hooks/useStore';
+import { DialogHost } from '@/components/ui/DialogHost';
+import { useAppSelector } from '@/hooks/store';
 import { deviceServices } from '@/lib/platform/services';
-import { startStore } from '@/lib/store/store';
+import { createAppStore } from '@/lib/store/store';
 
-import { Appearance } from './Appearance';
-import { CrashBoundary } from './CrashBoundary';
+import { AppProviders } from './AppProviders';
+import { ErrorBoundary } from './ErrorBoundary';
 import { RecoveryScreen } from './RecoveryScreen';
-import { Screens } from './Screens';
+import { RootStack } from './RootStack';
 
 function Phase() {
-  const phase = useSelect((state) => state.session.phase);
+  const phase = useAppSelector((state) => state.session.phase);
   if (phase === 'loading') return null;
   return (
-    <Appearance>
-      <CrashBoundary>
-        {phase === 'ready' ? <Screens /> : <RecoveryScreen reason={phase} />}
-      </CrashBoundary>
-    </Appearance>
+    <AppProviders>
+      <ErrorBoundary>
+        {phase === 'ready' ? (
+          <RootStack />
+        ) : (
+          <DialogHost>
+            <RecoveryScreen reason={phase} />
+          </DialogHost>
+        )}
+      </ErrorBoundary>
+    </AppProviders>
   );
 }
 
 export function AppShell() {
-  const [{ store }] = useState(() => startStore(deviceServices()));
+  const [{ store }] = useState(() => createAppStore(deviceServices()));
   return (
     <Provider store={store}>
       <Phase />

@@ -4,29 +4,29 @@ import { View } from 'react-native';
 import { EraseButton } from '@/components/settings/EraseButton';
 import { ExportButton } from '@/components/settings/ExportButton';
 import { ImportButton } from '@/components/settings/ImportButton';
-import { Invitation } from '@/components/ui/Invitation';
+import { EmptyMessage } from '@/components/ui/EmptyMessage';
+import { HelperText } from '@/components/ui/HelperText';
 import { layout } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
-import { Remark } from '@/components/ui/Remark';
-import { Txt } from '@/components/ui/Txt';
-import { useSend } from '@/hooks/useStore';
-import { useWords } from '@/lib/i18n/useWords';
-import type { FaultReason } from '@/lib/store/storage/format';
+import { Text } from '@/components/ui/Text';
+import { useAppDispatch } from '@/hooks/store';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import type { StorageErrorReason } from '@/lib/store/storage/format';
 import { exportRescue, surveyRescue } from '@/lib/store/thunks/backup';
-import { reloadSaved } from '@/lib/store/thunks/lifecycle';
+import { reloadPersistedState } from '@/lib/store/thunks/lifecycle';
 
-export function RecoveryScreen({ reason }: { reason: FaultReason }) {
-  const { t } = useWords();
-  const send = useSend();
+export function RecoveryScreen({ reason }: { reason: StorageErrorReason }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [retried, setRetried] = useState(false);
   const [attempts, setAttempts] = useState(0);
 
   const [survey, setSurvey] = useState<{ count: number; isWhole: boolean }>();
-  useEffect(() => void send(surveyRescue()).then(setSurvey), [send, attempts]);
+  useEffect(() => void dispatch(surveyRescue()).then(setSurvey), [dispatch, attempts]);
 
   async function retry() {
     setRetried(false);
-    await send(reloadSaved());
+    await dispatch(reloadPersistedState());
     setRetried(true);
     setAttempts((count) => count + 1);
   }
@@ -34,23 +34,23 @@ export function RecoveryScreen({ reason }: { reason: FaultReason }) {
   return (
     <View testID="recovery" style={layout.fill}>
       <Page title={t('recovery.title')}>
-        <Invitation
+        <EmptyMessage
           icon="lifebuoy"
           body={t(`recovery.${reason}`)}
           action={t('common.retry')}
           testID="recovery-retry"
           onPress={retry}
         />
-        <Remark centred>{retried && t('recovery.stillFailing')}</Remark>
-        <Txt ink="muted">{t('recovery.rescueHint')}</Txt>
+        <HelperText centered>{retried && t('recovery.stillFailing')}</HelperText>
+        <Text color="muted">{t('recovery.rescueHint')}</Text>
         {survey && (
-          <Txt testID="recovery-survey" kind="label">
+          <Text testID="recovery-survey" variant="labelLarge">
             {t(survey.isWhole ? 'recovery.whole' : 'recovery.partial', { count: survey.count })}
-          </Txt>
+          </Text>
         )}
         <ExportButton
           testID="recovery-rescue"
-          look="outlined"
+          mode="outlined"
           label={t('recovery.rescue')}
           exporting={exportRescue}
         />

@@ -2,24 +2,45 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
-import { useWords } from '@/lib/i18n/useWords';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { TAB_BAR_HEIGHT } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
 const TABS = [
-  { route: 'index', id: 'home', icon: 'home-variant' },
-  { route: 'history', id: 'history', icon: 'clock-time-four' },
-  { route: 'calculator', id: 'calculator', icon: 'calculator-variant' },
-  { route: 'goals', id: 'goals', icon: 'flag-variant' },
-  { route: 'settings', id: 'settings', icon: 'cog' },
+  { name: 'index', id: 'home', icon: 'home-variant-outline', activeIcon: 'home-variant' },
+  {
+    name: 'history',
+    id: 'history',
+    icon: 'clock-time-four-outline',
+    activeIcon: 'clock-time-four',
+  },
+  {
+    name: 'calculator',
+    id: 'calculator',
+    icon: 'calculator-variant-outline',
+    activeIcon: 'calculator-variant',
+  },
+  { name: 'goals', id: 'goals', icon: 'flag-variant-outline', activeIcon: 'flag-variant' },
+  { name: 'settings', id: 'settings', icon: 'cog-outline', activeIcon: 'cog' },
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { card, line, accent, muted } = usePalette();
   const current = state.routes[state.index]?.name;
+
+  function press(name: string) {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    const { defaultPrevented } = navigation.emit({
+      type: 'tabPress',
+      target,
+      canPreventDefault: true,
+    });
+    if (name !== current && !defaultPrevented) navigation.navigate(name);
+  }
+
   return (
     <View
       role="tablist"
@@ -28,31 +49,27 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         { backgroundColor: card, borderColor: line, paddingBottom: insets.bottom },
       ]}
     >
-      {TABS.map(({ route, id, icon }) => {
-        const selected = route === current;
+      {TABS.map(({ name, id, icon, activeIcon }) => {
+        const selected = name === current;
         return (
-          <Tap
+          <Touchable
             key={id}
             role="tab"
             aria-selected={selected}
             testID={`tab-${id}`}
-            onPress={() => navigation.navigate(route)}
+            onPress={() => press(name)}
             style={styles.tab}
           >
-            <Icon
-              name={selected ? icon : `${icon}-outline`}
-              size={24}
-              color={selected ? accent : muted}
-            />
-            <Txt
-              kind="tiny"
-              ink={selected ? 'accent' : 'muted'}
+            <Icon name={selected ? activeIcon : icon} size={24} color={selected ? accent : muted} />
+            <Text
+              variant="labelSmall"
+              color={selected ? 'accent' : 'muted'}
               maxFontSizeMultiplier={1.1}
               style={selected && styles.selected}
             >
               {t(`tabs.${id}`)}
-            </Txt>
-          </Tap>
+            </Text>
+          </Touchable>
         );
       })}
     </View>

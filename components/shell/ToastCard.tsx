@@ -2,15 +2,15 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { IconTap } from '@/components/ui/IconTap';
+import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
-import { Tap } from '@/components/ui/Tap';
-import { Txt } from '@/components/ui/Txt';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { openShare } from '@/hooks/navigation';
-import { useSend } from '@/hooks/useStore';
-import { useToastWords } from '@/hooks/useToastWords';
-import { useWords } from '@/lib/i18n/useWords';
-import { announce, isScreenReaderOn } from '@/lib/platform/screenReader';
+import { useAppDispatch } from '@/hooks/store';
+import { useToastText } from '@/hooks/useToastText';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import { isScreenReaderOn, useAnnouncement } from '@/lib/platform/screenReader';
 import { canUndo, type Toast } from '@/lib/store/notices';
 import { toastDismissed } from '@/lib/store/sessionSlice';
 import { undo } from '@/lib/store/thunks/undo';
@@ -29,19 +29,24 @@ function ToastAction({
   onPress: () => void;
 }) {
   return (
-    <Tap testID={testID} onPress={onPress} style={styles.action}>
-      <Txt kind="label" ink="page" maxFontSizeMultiplier={1.4} style={styles.actionLabel}>
+    <Touchable testID={testID} onPress={onPress} style={styles.action}>
+      <Text
+        variant="labelLarge"
+        color="page"
+        maxFontSizeMultiplier={1.4}
+        style={styles.actionLabel}
+      >
         {label}
-      </Txt>
-    </Tap>
+      </Text>
+    </Touchable>
   );
 }
 
 function ToastFace({ toast, onHold }: { toast: Toast; onHold: (held: boolean) => void }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { text, page } = usePalette();
-  const send = useSend();
-  const { title, detail, badgeLine } = useToastWords(toast);
+  const dispatch = useAppDispatch();
+  const { title, detail, badgeLine } = useToastText(toast);
   const [undoing, setUndoing] = useState(false);
   const badge = toast.badges.at(-1);
   const spoken = [title, detail, badgeLine].filter(Boolean).join('. ');
@@ -49,12 +54,12 @@ function ToastFace({ toast, onHold }: { toast: Toast; onHold: (held: boolean) =>
   const rise = useSharedValue(12);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: rise.get() }] }));
   useEffect(() => rise.set(withTiming(0, { duration: 160 })), [rise]);
-  useEffect(() => announce(spoken), [spoken]);
+  useAnnouncement(spoken);
 
   async function undoOnce() {
     if (undoing) return;
     setUndoing(true);
-    await send(undo(toast.id));
+    await dispatch(undo(toast.id));
     setUndoing(false);
   }
 
@@ -69,31 +74,31 @@ function ToastFace({ toast, onHold }: { toast: Toast; onHold: (held: boolean) =>
     >
       <View style={styles.line}>
         <View style={styles.words}>
-          <Txt kind="label" ink="page" maxFontSizeMultiplier={1.4}>
+          <Text variant="labelLarge" color="page" maxFontSizeMultiplier={1.4}>
             {title}
-          </Txt>
+          </Text>
           {detail && (
-            <Txt kind="detail" ink="page" maxFontSizeMultiplier={1.4}>
+            <Text variant="bodySmall" color="page" maxFontSizeMultiplier={1.4}>
               {detail}
-            </Txt>
+            </Text>
           )}
         </View>
         {canUndo(toast.notice) && (
           <ToastAction testID="toast-undo" label={t('common.undo')} onPress={undoOnce} />
         )}
-        <IconTap
+        <IconButton
           testID="toast-dismiss"
           icon="close"
           color={page}
           label={t('common.dismiss')}
-          onPress={() => send(toastDismissed(toast.id))}
+          onPress={() => dispatch(toastDismissed(toast.id))}
         />
       </View>
       {badge && (
         <View style={[styles.line, styles.badgeLine, { borderColor: `${page}33` }]}>
-          <Txt kind="detail" ink="page" maxFontSizeMultiplier={1.4} style={layout.fill}>
+          <Text variant="bodySmall" color="page" maxFontSizeMultiplier={1.4} style={layout.fill}>
             {badgeLine}
-          </Txt>
+          </Text>
           <ToastAction
             testID="toast-share"
             label={t('common.share')}
@@ -107,7 +112,7 @@ function ToastFace({ toast, onHold }: { toast: Toast; onHold: (held: boolean) =>
 
 /** Out of view, its time still runs. With a screen reader on it stays until dismissed. */
 export function ToastCard({ toast, inView }: { toast: Toast; inView: boolean }) {
-  const send = useSend();
+  const dispatch = useAppDispatch();
   const [held, setHeld] = useState(false);
   const waiting = held && inView;
   const { id } = toast;
@@ -115,11 +120,11 @@ export function ToastCard({ toast, inView }: { toast: Toast; inView: boolean }) 
   useEffect(() => {
     if (waiting) return;
     const timer = setTimeout(
-      async () => (await isScreenReaderOn()) || send(toastDismissed(id)),
+      async () => (await isScreenReaderOn()) || dispatch(toastDismissed(id)),
       LIFETIME_MS,
     );
     return () => clearTimeout(timer);
-  }, [send, id, waiting]);
+  }, [dispatch, id, waiting]);
 
   return inView ? <ToastFace toast={toast} onHold={setHeld} /> : null;
 }

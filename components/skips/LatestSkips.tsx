@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Section } from '@/components/ui/Section';
 import { useOpenHistory } from '@/hooks/useOpenHistory';
 import { useSkipList } from '@/hooks/useSkipList';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { LockedBanner } from './LockedBanner';
 import { SkipItem } from './SkipItem';
@@ -18,9 +18,9 @@ export function LatestSkips({
   list: string;
   categoryId?: string | null;
 }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openHistory = useOpenHistory();
-  const { rows, heldBack } = useSkipList(SHOWN, { categoryId });
+  const { rows, lockedCount } = useSkipList(SHOWN, { categoryId });
   return (
     <Section
       title={t('history.latest')}
@@ -34,7 +34,7 @@ export function LatestSkips({
         {rows.map((row) => (
           <SkipItem key={row.skip.id} {...row} list={list} />
         ))}
-        <LockedBanner count={heldBack} list={list} />
+        <LockedBanner count={lockedCount} list={list} />
       </View>
     </Section>
   );

@@ -1,19 +1,19 @@
 import { Card } from '@/components/ui/Card';
-import { IconDisc } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { IconAvatar } from '@/components/ui/Icon';
+import { ListItem } from '@/components/ui/ListItem';
 import { openPaywall } from '@/hooks/navigation';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 export function LockedBanner({ count, list }: { count: number; list: string }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   if (count === 0) return null;
   return (
     <Card>
-      <ListRow
+      <ListItem
         testID={`${list}-locked`}
-        leading={<IconDisc name="lock-outline" />}
+        left={<IconAvatar name="lock-outline" />}
         title={t('history.locked')}
-        detail={t('history.heldBack', { count })}
+        description={t('history.heldBack', { count })}
         onPress={openPaywall}
       />
     </Card>

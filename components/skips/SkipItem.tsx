@@ -1,32 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconDisc } from '@/components/ui/Icon';
+import { IconAvatar } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
-import { ListRow } from '@/components/ui/ListRow';
-import { SwipeAway } from '@/components/ui/SwipeAway';
-import { Txt } from '@/components/ui/Txt';
+import { ListItem } from '@/components/ui/ListItem';
+import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { Text } from '@/components/ui/Text';
 import { openSkip } from '@/hooks/navigation';
-import { useCategoryLooks } from '@/hooks/useCategoryLooks';
-import { useDateWords } from '@/hooks/useDateWords';
-import { useSend } from '@/hooks/useStore';
-import { dayOf, type Day } from '@/lib/domain/days';
+import { useAppDispatch } from '@/hooks/store';
+import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
+import { useDateText } from '@/hooks/useDateText';
+import { clockOf, dayOf, type Day } from '@/lib/domain/days';
 import { refOf } from '@/lib/domain/ledger';
 import type { ListedSkip } from '@/lib/domain/listing';
 import { formatYen } from '@/lib/domain/money';
-import { useWords } from '@/lib/i18n/useWords';
-import { orToast } from '@/lib/store/thunks/commit';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import { withErrorToast } from '@/lib/store/thunks/commit';
 import { deleteSkip } from '@/lib/store/thunks/skips';
 import { RADIUS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
 function DayHeading({ day, yen, testID }: { day: Day; yen: number; testID: string }) {
-  const dates = useDateWords();
+  const dates = useDateText();
   return (
     <View accessible style={[layout.ends, styles.heading]}>
-      <Txt kind="label">{dates.heading(day)}</Txt>
-      <Txt kind="label" ink="muted" testID={testID} style={layout.digits}>
+      <Text variant="labelLarge">{dates.heading(day)}</Text>
+      <Text variant="labelLarge" color="muted" testID={testID} style={layout.digits}>
         {formatYen(yen)}
-      </Txt>
+      </Text>
     </View>
   );
 }
@@ -39,24 +39,24 @@ type Props = ListedSkip & {
 
 /** One record, with its share of the day's card, so that a virtual list can mount rows singly. */
 export function SkipItem({ skip, dayYen, endsDay, list, swipes }: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { card, line } = usePalette();
-  const send = useSend();
-  const { name, icon, color } = useCategoryLooks()(skip.categoryId);
-  const time = skip.occurredAt.slice(11, 16);
-  const remove = () => send(orToast(deleteSkip(refOf(skip))));
+  const dispatch = useAppDispatch();
+  const { name, icon, color } = useCategoryDisplay()(skip.categoryId);
+  const time = clockOf(skip.occurredAt);
+  const remove = () => dispatch(withErrorToast(deleteSkip(refOf(skip))));
 
   const row = (
-    <ListRow
+    <ListItem
       testID={`${list}-row`}
       title={name}
-      detail={skip.note ? `${time} · ${skip.note}` : time}
-      detailLines={3}
-      leading={<IconDisc name={icon} color={color} />}
-      trailing={
-        <Txt kind="strong" ink="money" maxFontSizeMultiplier={1.3} style={layout.digits}>
+      description={skip.note ? `${time} · ${skip.note}` : time}
+
+      left={<IconAvatar name={icon} color={color} />}
+      right={
+        <Text variant="titleSmall" color="money" maxFontSizeMultiplier={1.3} style={layout.digits}>
           {formatYen(skip.amountYen)}
-        </Txt>
+        </Text>
       }
       accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
       onAccessibilityAction={remove}
@@ -77,7 +77,7 @@ export function SkipItem({ skip, dayYen, endsDay, list, swipes }: Props) {
           { backgroundColor: card, borderColor: line },
         ]}
       >
-        {swipes ? <SwipeAway onSwiped={remove}>{row}</SwipeAway> : row}
+        {swipes ? <SwipeToDelete onDelete={remove}>{row}</SwipeToDelete> : row}
       </View>
     </View>
   );

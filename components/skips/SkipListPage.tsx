@@ -4,12 +4,12 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { PageFrame } from '@/components/ui/Page';
 import { useSkipList } from '@/hooks/useSkipList';
 import type { DayRange } from '@/lib/domain/days';
-import type { Scope } from '@/lib/domain/totals';
+import type { SkipFilter } from '@/lib/domain/totals';
 
 import { LockedBanner } from './LockedBanner';
 import { SkipItem } from './SkipItem';
 
-type Props = Scope & {
+type Props = SkipFilter & {
   title: string;
   list: string;
   range?: DayRange;
@@ -30,7 +30,7 @@ export function SkipListPage({ list, range, categoryId, goalId, header, empty, .
   const [read, setRead] = useState({ query, limit: FIRST_ROWS });
   if (read.query !== query) setRead({ query, limit: FIRST_ROWS });
   const { limit } = read;
-  const { rows, heldBack } = useSkipList(limit, { categoryId, goalId }, range);
+  const { rows, lockedCount } = useSkipList(limit, { categoryId, goalId }, range);
   return (
     <PageFrame {...frame}>
       {(heading, scroller) => (
@@ -51,9 +51,9 @@ export function SkipListPage({ list, range, categoryId, goalId, header, empty, .
               {header}
             </View>
           }
-          ListEmptyComponent={heldBack ? null : <>{empty}</>}
+          ListEmptyComponent={lockedCount ? null : <>{empty}</>}
           ListFooterComponent={
-            rows.length < limit ? <LockedBanner count={heldBack} list={list} /> : null
+            rows.length < limit ? <LockedBanner count={lockedCount} list={list} /> : null
           }
         />
       )}

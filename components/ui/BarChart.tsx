@@ -1,22 +1,24 @@
 import { useRef, useState } from 'react';
-import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useCardWidth } from '@/hooks/useColumnWidth';
 import { scaleTop, type Bar } from '@/lib/domain/bars';
+import { isMonth, monthOfYear, type Period } from '@/lib/domain/days';
 import { formatYen } from '@/lib/domain/money';
 import { formatDate } from '@/lib/i18n/dates';
-import { useWords } from '@/lib/i18n/useWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 import { usePalette } from '@/lib/theme/usePalette';
 
+import { Touchable } from './Touchable';
 import { gridPath, PLOT_MARGIN, SCALE_WIDTH, TimeLabel, ValueScale } from './ValueScale';
 
 type Props = {
   bars: Bar[];
   color: string;
   testID: string;
-  nameOf: (key: string) => string;
-  onOpen: (key: string) => void;
+  nameOf: (key: Period) => string;
+  onOpen: (key: Period) => void;
 };
 
 const HEIGHT = 112;
@@ -28,15 +30,15 @@ const WIDEST_PLOT = 2000;
 
 /** The date pattern to label a bar with, or null to leave it bare. */
 function tickPattern({ key }: Bar, index: number, count: number) {
-  if (key.length > 7) {
+  if (!isMonth(key)) {
     if (count <= 7) return 'weekday';
     return index === 0 || ((index + 1) % 5 === 0 && index < 29) || index === count - 1
       ? 'dayNumber'
       : null;
   }
   if (count <= 12) return count <= 6 || (count - index) % 2 === 1 ? 'monthShort' : null;
-  if (key.endsWith('-01')) return 'year';
-  return key.endsWith('-07') && count <= 150 ? 'monthShort' : null;
+  if (monthOfYear(key) === 1) return 'year';
+  return monthOfYear(key) === 7 && count <= 150 ? 'monthShort' : null;
 }
 
 function barPath(x: number, width: number, height: number): string {
@@ -46,8 +48,8 @@ function barPath(x: number, width: number, height: number): string {
 
 /** One target for the whole plot: bars are too thin to press singly, so the nearest one answers. */
 export function BarChart({ bars, color, testID, nameOf, onOpen }: Props) {
-  const { t } = useWords();
-  const { line, wash } = usePalette();
+  const { t } = useTranslation();
+  const { line, subtle } = usePalette();
   const scroller = useRef<ScrollView>(null);
   const [pointed, setPointed] = useState<number | null>(null);
   const touched = useRef<number | null>(null);
@@ -57,7 +59,7 @@ export function BarChart({ bars, color, testID, nameOf, onOpen }: Props) {
   const width = scrolls ? Math.min(bars.length * SCROLLING_SLOT, WIDEST_PLOT) : inView;
   const slot = width / bars.length;
   const barWidth = Math.min(slot * 0.66, 28);
-  const peak = bars.reduce((most, bar) => (bar.yen > most.yen ? bar : most), { key: '', yen: 0 });
+  const peak = bars.reduce((most, bar) => (bar.yen > most.yen ? bar : most));
   const top = scaleTop(peak.yen);
 
   const total = bars.reduce((sum, bar) => sum + bar.yen, 0);
@@ -76,7 +78,8 @@ export function BarChart({ bars, color, testID, nameOf, onOpen }: Props) {
 
   const clamp = (index: number) => Math.min(Math.max(index, 0), bars.length - 1);
   const current = clamp(pointed ?? bars.findLastIndex(({ yen }) => yen > 0));
-  const open = (index: number) => onOpen(bars[index]?.key ?? '');
+  const barAt = (index: number) => bars[index] ?? peak;
+  const open = (index: number) => onOpen(barAt(index).key);
   const step = (by: number) => setPointed(clamp(current + by));
 
   // Screen readers and keyboards step from bar to bar instead of aiming.
@@ -107,10 +110,10 @@ export function BarChart({ bars, color, testID, nameOf, onOpen }: Props) {
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
       >
-        <Pressable
+        <Touchable
           {...stepping}
           testID={testID}
-          aria-label={`${summary} ${nameOf(bars[current]?.key ?? '')}: ${formatYen(bars[current]?.yen ?? 0)}`}
+          aria-label={`${summary} ${nameOf(barAt(current).key)}: ${formatYen(barAt(current).yen)}`}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>
             actionName === 'activate' ? open(current) : step(actionName === 'increment' ? 1 : -1)
           }
@@ -126,7 +129,7 @@ export function BarChart({ bars, color, testID, nameOf, onOpen }: Props) {
           <View style={[styles.plot, { width }]}>
             <Svg width={width} height={FLOOR + 1}>
               {pointed !== null && (
-                <Rect x={current * slot} width={slot} height={FLOOR} fill={wash} />
+                <Rect x={current * slot} width={slot} height={FLOOR} fill={subtle} />
               )}
               <Path d={gridPath(width, HEIGHT)} stroke={line} />
               <Path d={shapes.join('') || 'M0 0'} fill={color} />
@@ -142,7 +145,7 @@ export function BarChart({ bars, color, testID, nameOf, onOpen }: Props) {
               );
             })}
           </View>
-        </Pressable>
+        </Touchable>
       </ScrollView>
     </View>
   );

@@ -2,12 +2,12 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { paperThemeFor } from '@/lib/theme/paperTheme';
 import { GAP, GUTTER, RADIUS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
 type Props = ViewProps & { padded?: boolean };
 
+/** Paper's card is a pressable surface that measures its children. This is only the outline. */
 export function Card({ padded, style, ...rest }: Props) {
   const { card, line } = usePalette();
   return (
@@ -24,13 +24,12 @@ export function Card({ padded, style, ...rest }: Props) {
 }
 
 /** A card with a line between each child. */
-export function RowsCard({ children }: { children: ReactNode }) {
-  const theme = paperThemeFor(usePalette());
+export function ListCard({ children }: { children: ReactNode }) {
   return (
     <Card>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={Object(row).key}>
-          {index > 0 && <Divider bold theme={theme} />}
+          {index > 0 && <Divider bold />}
           {row}
         </Fragment>
       ))}

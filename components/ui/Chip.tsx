@@ -1,60 +1,67 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { IconName } from '@/lib/theme/iconSet';
 import { themedStyles } from '@/lib/theme/themedStyles';
-import { RADIUS, TOUCH } from '@/lib/theme/tokens';
+import { RADIUS, MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
-import { Icon, type IconName } from './Icon';
-import { Tap, type TapProps } from './Tap';
-import { Txt } from './Txt';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
 
 type FaceProps = {
   label: string;
   icon?: IconName;
   iconColor?: string;
-  chosen?: boolean; /** For a chip that is stretched anyway. */
+  selected?: boolean; /** For a chip that is stretched anyway. */
   snug?: boolean;
 };
 
 /** The drawn pill alone, for a control that brings its own touch handling. */
-export function ChipFace({ label, icon, iconColor, chosen, snug }: FaceProps) {
+export function ChipContent({ label, icon, iconColor, selected, snug }: FaceProps) {
   const { onControl } = usePalette();
   const fills = useFills();
   return (
-    <View style={[styles.face, snug && styles.snug, chosen ? fills.chosen : fills.resting]}>
-      {icon && <Icon name={icon} size={18} color={chosen ? onControl : iconColor} />}
-      <Txt
-        kind="label"
-        ink={chosen ? 'onControl' : 'text'}
-        centred
+    <View style={[styles.face, snug && styles.snug, selected ? fills.selected : fills.resting]}>
+      {icon && <Icon name={icon} size={18} color={selected ? onControl : iconColor} />}
+      <Text
+        variant="labelLarge"
+        color={selected ? 'onControl' : 'text'}
+        centered
         style={styles.label}
         maxFontSizeMultiplier={1.5}
       >
         {label}
-      </Txt>
+      </Text>
     </View>
   );
 }
 
-/** With `chosen` set either way it is one of a set of choices. Without, it is a button. */
+/** With `selected` set either way it is one of a set of choices. Without, it is a button. */
 export function Chip({
   label,
   icon,
   iconColor,
-  chosen,
+  selected,
   snug,
   style,
   ...rest
-}: FaceProps & TapProps) {
+}: FaceProps & TouchableProps) {
   return (
-    <Tap
-      role={chosen === undefined ? 'button' : 'radio'}
-      aria-checked={chosen}
+    <Touchable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
       {...rest}
       style={[styles.chip, style]}
     >
-      <ChipFace label={label} icon={icon} iconColor={iconColor} chosen={chosen} snug={snug} />
-    </Tap>
+      <ChipContent
+        label={label}
+        icon={icon}
+        iconColor={iconColor}
+        selected={selected}
+        snug={snug}
+      />
+    </Touchable>
   );
 }
 
@@ -64,7 +71,7 @@ const styles = StyleSheet.create({
   chip: { maxWidth: '100%' },
   face: {
     minHeight: DRAWN_HEIGHT,
-    marginVertical: (TOUCH - DRAWN_HEIGHT) / 2,
+    marginVertical: (MIN_TOUCH_SIZE - DRAWN_HEIGHT) / 2,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -78,6 +85,6 @@ const styles = StyleSheet.create({
 });
 
 const useFills = themedStyles(({ control, card, line }) => ({
-  chosen: { backgroundColor: control, borderColor: control },
+  selected: { backgroundColor: control, borderColor: control },
   resting: { backgroundColor: card, borderColor: line },
 }));

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Figure } from './Figure';
-import { Txt } from './Txt';
+import { AmountText } from './AmountText';
+import { Text } from './Text';
 
 type Props = {
   slices: { key: string; value: number; color: string }[];
@@ -43,12 +43,12 @@ export function Donut({ slices, caption, figure, summary }: Props) {
           ))}
         </Svg>
       </View>
-      <Txt kind="detail" ink="muted" maxFontSizeMultiplier={1.3}>
+      <Text variant="bodySmall" color="muted" maxFontSizeMultiplier={1.3}>
         {caption}
-      </Txt>
-      <Figure testID="insight-total" size={22} width={SIZE - 2 * THICKNESS - 12} ink="text">
+      </Text>
+      <AmountText testID="insight-total" size={22} width={SIZE - 2 * THICKNESS - 12} color="text">
         {figure}
-      </Figure>
+      </AmountText>
     </View>
   );
 }

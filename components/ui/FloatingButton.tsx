@@ -1,23 +1,30 @@
 import { StyleSheet } from 'react-native';
+import { FAB } from 'react-native-paper';
 
-import { FLOATING_SHADOW, GUTTER } from '@/lib/theme/tokens';
+import { useGuardedPress } from '@/lib/platform/useGuardedPress';
+import { GUTTER, TYPOGRAPHY } from '@/lib/theme/tokens';
 
-import { ActionButton } from './ActionButton';
+import { iconSource } from './Icon';
 
 type Props = { label: string; testID: string; onPress: () => void };
 
-export function FloatingButton(props: Props) {
-  return <ActionButton {...props} icon="plus" style={styles.floating} />;
+export function FloatingButton({ label, testID, onPress }: Props) {
+  return (
+    <FAB
+      animated={false}
+      icon={iconSource('plus')}
+      label={label}
+      labelMaxFontSizeMultiplier={1.6}
+      testID={testID}
+      theme={THEME}
+      onPress={useGuardedPress(() => onPress())}
+      style={styles.button}
+    />
+  );
 }
 
+const THEME = { fonts: { labelLarge: TYPOGRAPHY.titleSmall } };
+
 const styles = StyleSheet.create({
-  floating: {
-    ...FLOATING_SHADOW,
-    position: 'absolute',
-    right: GUTTER,
-    bottom: GUTTER,
-    minHeight: 56,
-    borderRadius: 28,
-    paddingLeft: 16,
-  },
+  button: { position: 'absolute', right: GUTTER, bottom: GUTTER, borderRadius: 28 },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -10,13 +10,13 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useWords } from '@/lib/i18n/useWords';
-import { FAB_CLEARANCE, FLOATING_SHADOW, GUTTER, TOUCH } from '@/lib/theme/tokens';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import { FAB_CLEARANCE, FLOATING_SHADOW, GUTTER, MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
-import { IconTap } from './IconTap';
+import { IconButton } from './IconButton';
 import { layout } from './layout';
-import { Txt } from './Txt';
+import { Text } from './Text';
 
 type FrameProps = {
   title: string;
@@ -41,7 +41,7 @@ export function PageFrame({
   floating,
   children,
 }: FrameProps & { children: (heading: ReactElement, scroller: ScrollerProps) => ReactNode }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { page, card } = usePalette();
   const insets = useSafeAreaInsets();
   const [{ onScroll, fadingOut, fadingIn }] = useState(() => {
@@ -59,9 +59,9 @@ export function PageFrame({
 
   const heading = (
     <Animated.View style={[styles.heading, onBack && styles.besideBack, { opacity: fadingOut }]}>
-      <Txt role="heading" kind="title" centred maxFontSizeMultiplier={1.5}>
+      <Text role="heading" variant="titleLarge" centered maxFontSizeMultiplier={1.5}>
         {title}
-      </Txt>
+      </Text>
     </Animated.View>
   );
 
@@ -81,7 +81,7 @@ export function PageFrame({
             <Animated.View
               style={[styles.backCircle, { backgroundColor: card, opacity: fadingIn }]}
             />
-            <IconTap testID="back" icon="arrow-left" label={t('common.back')} onPress={onBack} />
+            <IconButton testID="back" icon="arrow-left" label={t('common.back')} onPress={onBack} />
           </View>
         )}
         {children(heading, {
@@ -103,7 +103,7 @@ type Props = FrameProps & {
   lead?: ReactNode;
   /** Stays at the top while the rest scrolls under it. */
   pinned?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 };
 
 export function Page({ children, lead, pinned, scrollRef, ...frame }: Props) {
@@ -135,8 +135,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: 6,
   },
-  besideBack: { paddingHorizontal: TOUCH - 4 },
+  besideBack: { paddingHorizontal: MIN_TOUCH_SIZE - 4 },
   back: { position: 'absolute', top: 6, left: 8, zIndex: 1 },
-  backCircle: { ...StyleSheet.absoluteFill, ...FLOATING_SHADOW, borderRadius: TOUCH / 2 },
+  backCircle: { ...StyleSheet.absoluteFill, ...FLOATING_SHADOW, borderRadius: MIN_TOUCH_SIZE / 2 },
   sections: { gap: GUTTER },
 });

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from './layout';
-import { Tap } from './Tap';
-import { Txt } from './Txt';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type Props = {
   title: string;
@@ -15,15 +15,15 @@ export function Section({ title, link, children }: Props) {
   return (
     <View style={layout.stack}>
       <View style={layout.ends}>
-        <Txt role="heading" aria-level={2} kind="heading">
+        <Text role="heading" aria-level={2} variant="titleMedium">
           {title}
-        </Txt>
+        </Text>
         {link && (
-          <Tap testID={link.testID} onPress={link.onPress} style={styles.link}>
-            <Txt kind="label" ink="accent">
+          <Touchable testID={link.testID} onPress={link.onPress} style={styles.link}>
+            <Text variant="labelLarge" color="accent">
               {link.label}
-            </Txt>
-          </Tap>
+            </Text>
+          </Touchable>
         )}
       </View>
       {children}

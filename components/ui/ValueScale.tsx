@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useWords } from '@/lib/i18n/useWords';
-import { compactYen } from '@/lib/i18n/yenWords';
+import { useTranslation } from '@/lib/i18n/useTranslation';
+import { compactYen } from '@/lib/i18n/yenText';
 
-import { Txt } from './Txt';
+import { Text } from './Text';
 
 export const SCALE_WIDTH = 48;
 /** Room above a plot for the top label, and below it for the time labels. */
@@ -16,13 +16,19 @@ export const gridPath = (width: number, height: number): string =>
   LEVELS.map((level) => `M0 ${PLOT_MARGIN.top + height * (1 - level)}h${width}`).join('');
 
 export function ValueScale({ top, height }: { top: number; height: number }) {
-  const { language } = useWords();
+  const { language } = useTranslation();
   return (
     <View aria-hidden style={[styles.scale, { height: height + 2 * PLOT_MARGIN.top }]}>
       {LEVELS.map((level) => (
-        <Txt key={level} kind="tiny" ink="muted" allowFontScaling={false} style={styles.level}>
+        <Text
+          key={level}
+          variant="labelSmall"
+          color="muted"
+          allowFontScaling={false}
+          style={styles.level}
+        >
           {compactYen(top * level, language)}
-        </Txt>
+        </Text>
       ))}
     </View>
   );
@@ -43,16 +49,16 @@ export function TimeLabel({
   const half = children.length * 3.5;
   const left = Math.min(Math.max(x, half), plotWidth - half) - LABEL_WIDTH / 2;
   return (
-    <Txt
+    <Text
       aria-hidden
-      kind="tiny"
-      ink="muted"
-      centred
+      variant="labelSmall"
+      color="muted"
+      centered
       allowFontScaling={false}
       style={[styles.time, { left }]}
     >
       {children}
-    </Txt>
+    </Text>
   );
 }
 

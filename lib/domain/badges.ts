@@ -1,5 +1,5 @@
 import { dayOf, type Moment } from './days';
-import { BADGE_KEYS, type BadgeAward, type BadgeKey, type Book } from './model';
+import { BADGE_KEYS, type BadgeAward, type BadgeKey, type UserData } from './model';
 import { streakOn } from './streak';
 import { summariseAll } from './totals';
 
@@ -12,7 +12,7 @@ export function badgeRule(key: BadgeKey) {
 }
 
 /** Adds what has been earned and removes nothing. Returns the same array when nothing is new. */
-export function awardBadges({ ledger, goals, badgeAwards }: Book, now: Moment): BadgeAward[] {
+export function awardBadges({ ledger, goals, badgeAwards }: UserData, now: Moment): BadgeAward[] {
   const { count, yen } = summariseAll(ledger);
   const reached: Record<BadgeKind, number> = {
     count,

@@ -7,6 +7,7 @@ import {
   shiftMonth,
   type Day,
   type Month,
+  type Period,
 } from './days';
 import { monthsOldestFirst } from './ledger';
 import type { Ledger } from './model';
@@ -15,8 +16,7 @@ import { tallyOn } from './totals';
 export const CHART_PERIODS = ['week', 'month', 'all'] as const;
 export type ChartPeriod = (typeof CHART_PERIODS)[number];
 
-/** `key` is a day or a month. */
-export type Bar = { key: string; yen: number };
+export type Bar = { key: Period; yen: number };
 
 /** Every month from the first record to the last or today, and at least the latest `atLeast`. */
 export function monthsInUse(ledger: Ledger, today: Day, atLeast: number): Month[] {
@@ -26,7 +26,7 @@ export function monthsInUse(ledger: Ledger, today: Day, atLeast: number): Month[
 }
 
 export function periodBars(ledger: Ledger, today: Day, period: ChartPeriod): Bar[] {
-  const keys =
+  const keys: Period[] =
     period === 'all'
       ? monthsInUse(ledger, today, 6)
       : daysIn(

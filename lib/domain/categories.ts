@@ -1,6 +1,6 @@
 import { COLOR_KEYS, GENERIC_ICON, type ColorKey, type IconKey } from './appearance';
 import { LIMITS, type Category } from './model';
-import { foldName, nameFault, TEXT_LIMITS } from './text';
+import { foldName, validateName, TEXT_LIMITS } from './text';
 
 const BUILT_IN = [
   { id: 'convenience-store', name: 'Convenience store', iconKey: 'store', colorKey: 'blue' },
@@ -15,7 +15,7 @@ const BUILT_IN = [
 export type BuiltInId = (typeof BUILT_IN)[number]['id'];
 export type CategoryFields = Pick<Category, 'name' | 'iconKey' | 'colorKey'>;
 
-export const numbered = (categories: Category[]): Category[] =>
+export const withSortOrder = (categories: Category[]): Category[] =>
   categories.map((category, sortOrder) =>
     category.sortOrder === sortOrder ? category : { ...category, sortOrder },
   );
@@ -32,7 +32,7 @@ export function translatableId(category: Category): BuiltInId | undefined {
   return seed?.name === category.name ? seed.id : undefined;
 }
 
-export const shownIcon = (category: Category, isPro: boolean): IconKey =>
+export const displayedIcon = (category: Category, isPro: boolean): IconKey =>
   isPro ? category.iconKey : (seedOf(category)?.iconKey ?? GENERIC_ICON);
 
 export const visibleCategories = (categories: Category[]) =>
@@ -53,15 +53,15 @@ export function leastUsedColor(categories: Category[]): ColorKey {
 }
 
 /** Why a category cannot be stored under this name, if it cannot. A new one has no id yet. */
-export function categoryFault(
+export function validateCategory(
   categories: Category[],
   { id, name }: { id?: string; name: string },
   translationsOf: (id: BuiltInId) => string[],
 ) {
   const others = categories.filter((category) => category.id !== id);
   if (others.length >= LIMITS.categories) return 'tooManyCategories';
-  const fault = nameFault(name, TEXT_LIMITS.categoryName);
-  if (fault) return fault;
+  const error = validateName(name, TEXT_LIMITS.categoryName);
+  if (error) return error;
   const clash = others.find((other) => {
     const builtIn = translatableId(other);
     const names = builtIn ? translationsOf(builtIn) : [other.name];
@@ -71,21 +71,21 @@ export function categoryFault(
   return clash.hidden ? 'nameTakenByHidden' : 'nameTaken';
 }
 
-export const putCategory = (categories: Category[], category: Category): Category[] =>
+export const upsertCategory = (categories: Category[], category: Category): Category[] =>
   categories.some(({ id }) => id === category.id)
     ? categories.map((other) => (other.id === category.id ? category : other))
-    : numbered([
+    : withSortOrder([
         ...categories.slice(0, category.sortOrder),
         category,
         ...categories.slice(category.sortOrder),
       ]);
 
 /** Moves a visible category to a place among the visible ones. Hidden ones keep their slots. */
-export function placeCategory(categories: Category[], id: string, place: number): Category[] {
+export function reorderCategory(categories: Category[], id: string, place: number): Category[] {
   const visible = visibleCategories(categories);
   const order = visible.filter((category) => category.id !== id);
   order.splice(Math.max(place, 0), 0, ...visible.filter((category) => category.id === id));
-  return numbered(
+  return withSortOrder(
     categories.map((category) => (category.hidden ? category : (order.shift() ?? category))),
   );
 }

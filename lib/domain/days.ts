@@ -6,12 +6,15 @@ import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
+type Branded<Name> = string & { readonly kind: Name };
+
 /** `2027-01-06`. Days, months and wall times all sort as plain strings. */
-export type Day = string;
+export type Day = Branded<'day'>;
 /** `2027-01` */
-export type Month = string;
+export type Month = Branded<'month'>;
+export type Period = Day | Month;
 /** `2027-01-06T08:30:00`, with no zone, so travel never moves a record to another day. */
-export type WallTime = string;
+export type WallTime = Branded<'wallTime'>;
 /** `2027-01-05T23:30:00.000Z` */
 export type Instant = string;
 
@@ -22,36 +25,58 @@ export type Moment = { instant: Instant; wallTime: WallTime };
 export const WEEK_STARTS = ['sunday', 'monday'] as const;
 export type WeekStart = (typeof WEEK_STARTS)[number];
 
-export const ALL_DAYS: DayRange = { from: '1970-01-01', to: '2199-12-31' };
+export const ALL_DAYS = { from: '1970-01-01', to: '2199-12-31' } as DayRange;
 
-export const dayOf = (time: WallTime): Day => time.slice(0, 10);
-export const monthOf = (time: Day | WallTime): Month => time.slice(0, 7);
-export const yearOf = (time: Day | Month): string => time.slice(0, 4);
-export const onDay = (day: Day, time: WallTime): WallTime => day + time.slice(10);
+export const isMonth = (period: Period): period is Month => period.length === 7;
+export const dayOf = (time: WallTime) => time.slice(0, 10) as Day;
+export const monthOf = (time: Period | WallTime) => time.slice(0, 7) as Month;
+export const yearOf = (period: Period): number => Number(period.slice(0, 4));
+export const monthOfYear = (period: Period): number => Number(period.slice(5, 7));
+export const dayOfMonth = (day: Day): number => Number(day.slice(8));
+/** `08:30` */
+export const clockOf = (time: WallTime): string => time.slice(11, 16);
+export const onDay = (day: Day, time: WallTime) => (day + time.slice(10)) as WallTime;
+
+export const secondsLeftInDay = (time: WallTime): number =>
+  86_400 -
+  time
+    .slice(11)
+    .split(':')
+    .reduce((seconds, part) => seconds * 60 + Number(part), 0);
 
 /** Noon is hours away from any daylight-saving jump, so arithmetic cannot slip a day. */
 export const noonOf = (day: Day): Date =>
-  new Date(Number(yearOf(day)), Number(day.slice(5, 7)) - 1, Number(day.slice(8, 10)), 12);
+  new Date(yearOf(day), monthOfYear(day) - 1, dayOfMonth(day), 12);
 
-export const dayOfDate = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
+export const dayOfDate = (date: Date) => lightFormat(date, 'yyyy-MM-dd') as Day;
 
 export const momentOf = (date: Date): Moment => ({
   instant: date.toISOString(),
-  wallTime: lightFormat(date, "yyyy-MM-dd'T'HH:mm:ss"),
+  wallTime: lightFormat(date, "yyyy-MM-dd'T'HH:mm:ss") as WallTime,
 });
 
-export const firstDayOf = (month: Month): Day => `${month}-01`;
+export const firstDayOf = (period: Period) => (isMonth(period) ? `${period}-01` : period) as Day;
 export const shiftDay = (day: Day, by: number): Day => dayOfDate(addDays(noonOf(day), by));
 export const shiftMonth = (month: Month, by: number): Month =>
-  monthOf(dayOfDate(addMonths(noonOf(firstDayOf(month)), by)));
+  monthOf(shiftDayByMonths(firstDayOf(month), by));
 
 export const daysApart = (from: Day, to: Day): number =>
   differenceInCalendarDays(noonOf(to), noonOf(from));
 
 export const monthRange = (month: Month): DayRange => ({
   from: firstDayOf(month),
-  to: `${month}-${getDaysInMonth(noonOf(firstDayOf(month)))}`,
+  to: `${month}-${getDaysInMonth(noonOf(firstDayOf(month)))}` as Day,
 });
+
+export const yearRange = (year: number) =>
+  ({ from: `${year}-01-01`, to: `${year}-12-31` }) as DayRange;
+
+export const rangeOf = (period: Period): DayRange =>
+  isMonth(period) ? monthRange(period) : { from: period, to: period };
+
+/** The same day of an earlier or later month, or that month's last. */
+export const shiftDayByMonths = (day: Day, by: number): Day =>
+  dayOfDate(addMonths(noonOf(day), by));
 
 export function weekRange(day: Day, weekStart: WeekStart): DayRange {
   const weekStartsOn = weekStart === 'monday' ? 1 : 0;
@@ -71,19 +96,24 @@ export function monthsBetween(first: Month, last: Month): Month[] {
 export const isWithin = (day: Day, { from, to }: DayRange): boolean => day >= from && day <= to;
 
 // Loading checks every record, and a long history repeats the same few thousand days.
-const knownDays = new Set<Day>();
+const knownDays = new Set<string>();
 
-export function isDay(text: string): boolean {
+export function isDay(text: string): text is Day {
   if (knownDays.has(text)) return true;
   const parts = /^(\d{4})-(\d\d)-(\d\d)$/.exec(text);
-  if (!parts || !isWithin(text, ALL_DAYS)) return false;
+  if (!parts || !isWithin(text as Day, ALL_DAYS)) return false;
   if (!isExists(Number(parts[1]), Number(parts[2]) - 1, Number(parts[3]))) return false;
   knownDays.add(text);
   return true;
 }
 
 const WALL_TIME = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d$/;
-const INSTANT = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ$/;
+// Any year: a clock that is far out must not make what it stamped unreadable.
+const INSTANT =
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ$/;
 
-export const isWallTime = (text: string): boolean => WALL_TIME.test(text) && isDay(dayOf(text));
-export const isInstant = (text: string): boolean => INSTANT.test(text) && isDay(dayOf(text));
+export const isWallTime = (text: string): text is WallTime =>
+  WALL_TIME.test(text) && isDay(text.slice(0, 10));
+export const isInstant = (text: string): boolean => INSTANT.test(text);
+
+export const isSameUtcDay = (a: Instant, b: Instant): boolean => a.slice(0, 10) === b.slice(0, 10);

@@ -6,9 +6,9 @@ import { periodBars, scaleTop } from './bars';
 import { ALL_DAYS, momentOf, monthRange, shiftDay } from './days';
 import { progressOf, topGoal } from './goals';
 import { learnRepeats, usualAmounts } from './habits';
-import { monthAgainstLast, periodRange, rankCategories } from './insight';
+import { monthAgainstLast, periodRange, rankCategories } from './breakdown';
 import { ledgerOf } from './ledger';
-import { listedFrom, listSkips } from './listing';
+import { historyStart, listSkips } from './listing';
 import { asSkips, paceOn } from './pace';
 import { streakOn } from './streak';
 import { headlineTotals, summariseRange } from './totals';
@@ -135,13 +135,13 @@ describe('totals and insight', () => {
 describe('the free window', () => {
   const ledger = onDays('2026-11-30T23:59:59', '2026-12-01T00:00:00', TODAY, TODAY);
   const list = (range, isPro, limit = 10) =>
-    listSkips(ledger, { range, from: listedFrom(TODAY, isPro), limit });
+    listSkips(ledger, { range, from: historyStart(TODAY, isPro), limit });
 
   test('opens on the first of last month and counts what it holds back', () => {
     expect(list(ALL_DAYS, false).rows.map(({ dayYen }) => dayYen)).toEqual([960, null, 480]);
-    expect(list(ALL_DAYS, false).heldBack).toBe(1);
-    expect(list(monthRange('2026-11'), false)).toEqual({ rows: [], heldBack: 1 });
-    expect(list(monthRange('2026-12'), false).heldBack).toBe(0);
+    expect(list(ALL_DAYS, false).lockedCount).toBe(1);
+    expect(list(monthRange('2026-11'), false)).toEqual({ rows: [], lockedCount: 1 });
+    expect(list(monthRange('2026-12'), false).lockedCount).toBe(0);
     expect(list(ALL_DAYS, true).rows).toHaveLength(4);
   });
 

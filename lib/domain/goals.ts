@@ -1,8 +1,8 @@
 import type { Instant } from './days';
 import type { Goal, Ledger } from './model';
 import { MAX_TARGET } from './money';
+import type { NumberRule } from './parseNumber';
 import { tallyOverall } from './totals';
-import type { NumberRule } from './typedNumbers';
 
 export const TARGET_RULE: NumberRule = { min: 1, max: MAX_TARGET, decimals: 0 };
 
@@ -20,7 +20,7 @@ export function progressOf(goal: Goal, ledger: Ledger) {
   };
 }
 
-function reviewGoal(goal: Goal, ledger: Ledger, now: Instant): Goal {
+function updateGoalStatus(goal: Goal, ledger: Ledger, now: Instant): Goal {
   if (goal.status === 'archived') return goal.isDefault ? { ...goal, isDefault: false } : goal;
   const reached = progressOf(goal, ledger).leftYen === 0;
   const status = reached ? 'achieved' : 'active';
@@ -31,13 +31,13 @@ function reviewGoal(goal: Goal, ledger: Ledger, now: Instant): Goal {
 }
 
 /** Brings each status in line with the records. Returns the same array when none changes. */
-export function reviewGoals(goals: Goal[], ledger: Ledger, now: Instant): Goal[] {
-  const reviewed = goals.map((goal) => reviewGoal(goal, ledger, now));
+export function updateGoalStatuses(goals: Goal[], ledger: Ledger, now: Instant): Goal[] {
+  const reviewed = goals.map((goal) => updateGoalStatus(goal, ledger, now));
   return reviewed.every((goal, index) => goal === goals[index]) ? goals : reviewed;
 }
 
 /** Adds or replaces a goal. A new default takes over from the old one. */
-export function putGoal(goals: Goal[], goal: Goal): Goal[] {
+export function upsertGoal(goals: Goal[], goal: Goal): Goal[] {
   const all = goals.some(({ id }) => id === goal.id) ? goals : [...goals, goal];
   return all.map((other) => {
     if (other.id === goal.id) return goal;

@@ -8,7 +8,7 @@ import {
   growthCurve,
   monthlyToReach,
   monthsToReach,
-  planFor,
+  createPlan,
   pointAt,
 } from './growth';
 
@@ -17,10 +17,10 @@ const hundredths = fc.integer({ min: 0, max: 1500 });
 const years = fc.integer({ min: 1, max: 50 });
 const frequency = fc.constantFrom(...FREQUENCIES);
 const total = (amount, often, rate, term) =>
-  futureValue(planFor(amount, often, rate / 100), term * 12);
+  futureValue(createPlan(amount, often, rate / 100), term * 12);
 
 test.each(cases)('¥$amountYen $frequency at $ratePercent% for $years years', (row) => {
-  expect(pointAt(planFor(row.amountYen, row.frequency, row.ratePercent), row.years)).toEqual({
+  expect(pointAt(createPlan(row.amountYen, row.frequency, row.ratePercent), row.years)).toEqual({
     year: row.years,
     paidYen: row.withoutGrowth,
     totalYen: row.withGrowth,
@@ -69,7 +69,7 @@ test('equals a month-by-month simulation, and the curve ends on it', () => {
       }
       const simulated = Number((balance + unit / 2n) / unit);
       expect(total(amount, often, rate, term)).toBe(simulated);
-      expect(growthCurve(planFor(amount, often, rate / 100), term).at(-1)).toMatchObject({
+      expect(growthCurve(createPlan(amount, often, rate / 100), term).at(-1)).toMatchObject({
         year: term,
         totalYen: simulated,
       });
@@ -93,8 +93,8 @@ test('a solved monthly amount reaches the target, and one yen less does not', ()
 });
 
 test('finds the first month that reaches a target, up to 50 years', () => {
-  expect(monthsToReach(69_871, planFor(500, 'monthly', 3))).toBe(120);
-  expect(monthsToReach(69_872, planFor(500, 'monthly', 3))).toBe(121);
-  expect(monthsToReach(600, planFor(1, 'monthly', 0))).toBe(600);
-  expect(monthsToReach(601, planFor(1, 'monthly', 0))).toBeNull();
+  expect(monthsToReach(69_871, createPlan(500, 'monthly', 3))).toBe(120);
+  expect(monthsToReach(69_872, createPlan(500, 'monthly', 3))).toBe(121);
+  expect(monthsToReach(600, createPlan(1, 'monthly', 0))).toBe(600);
+  expect(monthsToReach(601, createPlan(1, 'monthly', 0))).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { MAX_AMOUNT } from './money';
-import type { NumberRule } from './typedNumbers';
+import type { NumberRule } from './parseNumber';
 
 export const AMOUNT_RULE: NumberRule = { min: 1, max: MAX_AMOUNT, decimals: 0 };
 export const RATE_RULE: NumberRule = { min: 0, max: 15, decimals: 2 };
@@ -14,7 +14,7 @@ export const TIMES_A_YEAR = { daily: 365, weekly: 52, monthly: 12 } as const;
 /** Payments are held per year, where every frequency is a whole number of yen. */
 export type Plan = { startYen: number; yearlyYen: number; ratePercent: number };
 
-export const planFor = (yen: number, frequency: Frequency, ratePercent: number): Plan =>
+export const createPlan = (yen: number, frequency: Frequency, ratePercent: number): Plan =>
   frequency === 'once'
     ? { startYen: yen, yearlyYen: 0, ratePercent }
     : { startYen: 0, yearlyYen: yen * TIMES_A_YEAR[frequency], ratePercent };
@@ -62,7 +62,7 @@ function smallest(most: number, isEnough: (value: number) => boolean): number {
 export const monthlyToReach = (targetYen: number, ratePercent: number, years: number): number =>
   smallest(
     Math.ceil(targetYen / (years * 12)),
-    (yen) => futureValue(planFor(yen, 'monthly', ratePercent), years * 12) >= targetYen,
+    (yen) => futureValue(createPlan(yen, 'monthly', ratePercent), years * 12) >= targetYen,
   );
 
 /** Null when the target is out of reach within the calculator's longest term. */

@@ -1,9 +1,9 @@
 import { FAMILY } from '@/test/samples';
 
 import { AMOUNT_RULE, RATE_RULE } from './growth';
-import { afterPadKey, formatYen, maskYen } from './money';
+import { applyPadKey, formatYen, maskYen } from './money';
 import { fitsLength, visibleLength } from './text';
-import { readNumber } from './typedNumbers';
+import { parseNumber } from './parseNumber';
 
 test.each([
   ['４８０', 480],
@@ -12,7 +12,7 @@ test.each([
   ['\u3000¥ 9,999,999 ', 9_999_999],
   ['007', 7],
 ])('the amount %p reads as %d', (text, value) => {
-  expect(readNumber(text, AMOUNT_RULE)).toEqual({ value });
+  expect(parseNumber(text, AMOUNT_RULE)).toEqual({ value });
 });
 
 test.each([
@@ -22,7 +22,7 @@ test.each([
   ['3.', 3],
   ['15.00', 15],
 ])('the rate %p reads as %d', (text, value) => {
-  expect(readNumber(text, RATE_RULE)).toEqual({ value });
+  expect(parseNumber(text, RATE_RULE)).toEqual({ value });
 });
 
 test.each([
@@ -39,21 +39,21 @@ test.each([
   [' ', 'empty'],
   ['0', 'outOfRange'],
   ['10000000', 'outOfRange'],
-])('the amount %p is refused as %s', (text, fault) => {
-  expect(readNumber(text, AMOUNT_RULE)).toEqual({ fault });
+])('the amount %p is refused as %s', (text, error) => {
+  expect(parseNumber(text, AMOUNT_RULE)).toEqual({ error });
 });
 
 test('a rate has two decimals and stops at 15', () => {
-  expect(readNumber('3.125', RATE_RULE).fault).toBe('tooPrecise');
-  expect(readNumber('15.01', RATE_RULE).fault).toBe('outOfRange');
+  expect(parseNumber('3.125', RATE_RULE).error).toBe('tooPrecise');
+  expect(parseNumber('15.01', RATE_RULE).error).toBe('outOfRange');
 });
 
 test('the pad drops leading zeros and refuses an eighth digit', () => {
-  expect(['0', '00', '4', '8', '00', 'delete'].reduce(afterPadKey, 0)).toBe(480);
-  expect(afterPadKey(480, 'clear')).toBe(0);
-  expect(afterPadKey(999_999, '9')).toBe(9_999_999);
-  expect(afterPadKey(999_999, '00')).toBeNull();
-  expect(afterPadKey(1_000_000, '0')).toBeNull();
+  expect(['0', '00', '4', '8', '00', 'delete'].reduce(applyPadKey, 0)).toBe(480);
+  expect(applyPadKey(480, 'clear')).toBe(0);
+  expect(applyPadKey(999_999, '9')).toBe(9_999_999);
+  expect(applyPadKey(999_999, '00')).toBeNull();
+  expect(applyPadKey(1_000_000, '0')).toBeNull();
 });
 
 test('yen is grouped in threes, and masked however it is written', () => {

@@ -2,12 +2,12 @@ import { monthOf, type Month } from './days';
 import { memoByIdentity } from './memoByIdentity';
 import type { Ledger, Skip } from './model';
 
-export type SkipRef = { id: string; month: Month };
+export type SkipRef = { id: string; month: string };
 
 export const refOf = (skip: Skip): SkipRef => ({ id: skip.id, month: monthOf(skip.occurredAt) });
 
 export const monthsOldestFirst = memoByIdentity((ledger: Ledger) =>
-  Object.entries(ledger).sort(([a], [b]) => (a < b ? -1 : 1)),
+  (Object.entries(ledger) as [Month, readonly Skip[]][]).sort(([a], [b]) => (a < b ? -1 : 1)),
 );
 
 function comesBefore(a: Skip, b: Skip): boolean {
@@ -16,7 +16,7 @@ function comesBefore(a: Skip, b: Skip): boolean {
 }
 
 // Frozen months are skipped by Immer, which would otherwise walk every record on each change.
-function withMonth(ledger: Ledger, month: Month, skips: Skip[]): Ledger {
+function withMonth(ledger: Ledger, month: string, skips: Skip[]): Ledger {
   const next = { ...ledger, [month]: Object.freeze(skips) };
   if (skips.length === 0) delete next[month];
   return next;

@@ -1,5 +1,5 @@
 import type { ColorKey, IconKey, Tone } from './appearance';
-import type { Day, Instant, Month, WallTime, WeekStart } from './days';
+import type { Day, Instant, WallTime, WeekStart } from './days';
 
 export type Skip = {
   id: string;
@@ -13,7 +13,7 @@ export type Skip = {
 };
 
 /** Every skip by month, oldest first. A month's array is replaced, never changed, and never empty. */
-export type Ledger = Readonly<Record<Month, readonly Skip[]>>;
+export type Ledger = Readonly<Record<string, readonly Skip[]>>;
 
 export type Category = {
   id: string;
@@ -66,7 +66,7 @@ export type Settings = {
 };
 
 /** All that the user has made: what a backup holds. Categories are kept in display order. */
-export type Book = {
+export type UserData = {
   ledger: Ledger;
   categories: Category[];
   goals: Goal[];
@@ -84,7 +84,7 @@ export type Entitlement = {
 };
 
 /** What belongs to this install and never travels in a backup. */
-export type Install = { entitlement: Entitlement | null; lastExportAt: WallTime | null };
+export type DeviceState = { entitlement: Entitlement | null; lastExportAt: WallTime | null };
 
 export const LIMITS = {
   records: 250_000,

@@ -18,7 +18,7 @@ export const maskYen = (text: string): string => text.replace(YEN_FIGURE, '¥•
 export type PadKey = `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | '00' | 'delete' | 'clear';
 
 /** The amount after a key, or null where the key would add an eighth digit. */
-export function afterPadKey(yen: number, key: PadKey): number | null {
+export function applyPadKey(yen: number, key: PadKey): number | null {
   if (key === 'clear') return 0;
   if (key === 'delete') return Math.floor(yen / 10);
   const next = Number(`${yen}${key}`);

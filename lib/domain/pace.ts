@@ -1,7 +1,7 @@
 import { daysApart, shiftDay, type Day } from './days';
 import { TIMES_A_YEAR } from './growth';
 import type { Ledger } from './model';
-import { firstRecordDay, summariseAll, summariseRange, tallyIn } from './totals';
+import { firstRecordDay, summariseAll, summariseRange, tallyByCategory, tallyIn } from './totals';
 
 const PACE_DAYS = 90;
 export const PACE_NEEDS = { days: 14, records: 5 } as const;
@@ -22,7 +22,9 @@ export function paceOn(ledger: Ledger, today: Day, categoryId: string | null = n
 
 /** The category skipped most often, with its average amount. */
 export function typicalSkip(ledger: Ledger): { categoryId: string; yen: number } | undefined {
-  const [top] = [...summariseAll(ledger).byCategory].sort(([, a], [, b]) => b.count - a.count);
+  const [top] = [...tallyByCategory(summariseAll(ledger))].sort(
+    ([, a], [, b]) => b.count - a.count,
+  );
   return top && { categoryId: top[0], yen: Math.round(top[1].yen / top[1].count) };
 }
 

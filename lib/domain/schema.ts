@@ -1,14 +1,14 @@
 import * as z from 'zod/mini';
 
 import { COLOR_KEYS, ICON_KEYS, TONES } from './appearance';
-import { numbered } from './categories';
-import { isDay, isInstant, isWallTime, WEEK_STARTS } from './days';
+import { withSortOrder } from './categories';
+import { isDay, isInstant, isWallTime, WEEK_STARTS, type Day, type WallTime } from './days';
 import { TARGET_RULE } from './goals';
 import { RATE_RULE } from './growth';
 import { BADGE_KEYS, GOAL_STATUSES, PRO_SOURCES } from './model';
 import { isAmount } from './money';
-import { fitsLength, nameFault, TEXT_LIMITS } from './text';
-import { readNumber, type NumberRule } from './typedNumbers';
+import { parseNumber, type NumberRule } from './parseNumber';
+import { fitsLength, validateName, TEXT_LIMITS } from './text';
 
 const id = z.string().check(z.minLength(1), z.maxLength(36));
 
@@ -18,18 +18,20 @@ const orNull = <Value>(schema: z.ZodMiniType<Value>) =>
     z.transform((value) => value ?? null),
   );
 
-const text = (tidy: (text: string) => string, isValid: (text: string) => boolean) =>
-  z.string().check(z.overwrite(tidy), z.refine(isValid));
+const text = <Text extends string = string>(
+  tidy: (text: string) => string,
+  isValid: (text: string) => boolean,
+) => z.string().check(z.overwrite(tidy), z.refine(isValid)) as z.ZodMiniType as z.ZodMiniType<Text>;
 
 const trim = (value: string) => value.trim();
-const name = (limit: number) => text(trim, (value) => !nameFault(value, limit));
+const name = (limit: number) => text(trim, (value) => !validateName(value, limit));
 const number = (rule: NumberRule) =>
-  z.number().check(z.refine((value) => !readNumber(String(value), rule).fault));
+  z.number().check(z.refine((value) => !parseNumber(String(value), rule).error));
 
 const TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?:(:\d\d)(\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/;
 
 // With an offset the clock reading is still local. With Z the local day is lost, so it stays invalid.
-const wallTime = text((value) => {
+const wallTime = text<WallTime>((value) => {
   const [, day, clock, seconds = ':00', , zone] = TIME.exec(value) ?? [];
   return day && zone !== 'Z' ? `${day}T${clock}${seconds}` : value;
 }, isWallTime);
@@ -72,7 +74,7 @@ export const goalSchema = z.object({
   name: name(TEXT_LIMITS.goalName),
   emoji: text(trim, (value) => fitsLength(value, TEXT_LIMITS.emoji)),
   targetYen: number(TARGET_RULE),
-  deadline: orNull(text(trim, isDay)),
+  deadline: orNull(text<Day>(trim, isDay)),
   isDefault: z.boolean(),
   status: z.enum(GOAL_STATUSES),
   achievedAt: orNull(instant),
@@ -91,17 +93,19 @@ export const settingsSchema = z.object({
 });
 
 /** A book without its records, as both storage and backups hold it. */
-export const bookDetailsSchema = z.object({
+export const userDetailsSchema = z.object({
   categories: z.pipe(
     z.array(categorySchema),
-    z.transform((categories) => numbered(categories.sort((a, b) => a.sortOrder - b.sortOrder))),
+    z.transform((categories) =>
+      withSortOrder(categories.sort((a, b) => a.sortOrder - b.sortOrder)),
+    ),
   ),
   goals: z.array(goalSchema),
   badgeAwards: z.array(badgeAwardSchema),
   settings: settingsSchema,
 });
 
-export const installSchema = z.object({
+export const deviceSchema = z.object({
   entitlement: orNull(
     z.object({
       isPro: z.boolean(),

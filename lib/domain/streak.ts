@@ -1,4 +1,4 @@
-import { ALL_DAYS, daysApart, firstDayOf, monthOf, type Day } from './days';
+import { ALL_DAYS, dayOfMonth, daysApart, firstDayOf, monthOf, type Day } from './days';
 import { monthsOldestFirst } from './ledger';
 import { memoByIdentity } from './memoByIdentity';
 import type { Ledger, Skip } from './model';
@@ -9,7 +9,7 @@ const dayNumber = (day: Day) => daysApart(ALL_DAYS.from, day);
 const recordedDayNumbers = memoByIdentity((skips: readonly Skip[]) => {
   const days = [...summariseMonth(skips).days.keys()];
   const eve = dayNumber(firstDayOf(monthOf(days[0] ?? ALL_DAYS.from))) - 1;
-  return days.map((day) => eve + Number(day.slice(8)));
+  return days.map((day) => eve + dayOfMonth(day));
 });
 
 /** Rebuilt from the records each time. A record ahead of today joins when its day comes. */

@@ -11,7 +11,7 @@ export const visibleLength = (text: string): number => countGraphemes(text);
 export const fitsLength = (text: string, limit: number): boolean =>
   text.length <= limit || (text.length <= MAX_UNITS && visibleLength(text) <= limit);
 
-export function nameFault(name: string, limit: number): 'nameEmpty' | 'nameTooLong' | null {
+export function validateName(name: string, limit: number): 'nameEmpty' | 'nameTooLong' | null {
   if (!name.trim()) return 'nameEmpty';
   return fitsLength(name.trim(), limit) ? null : 'nameTooLong';
 }

@@ -1,11 +1,12 @@
 import {
   dayOf,
+  isMonth,
   isWithin,
   monthOf,
-  monthRange,
   weekRange,
   type Day,
   type DayRange,
+  type Period,
   type WeekStart,
 } from './days';
 import { monthsOldestFirst } from './ledger';
@@ -13,35 +14,35 @@ import { memoByIdentity } from './memoByIdentity';
 import type { Ledger, Skip } from './model';
 
 export type Tally = { yen: number; count: number };
-type Tallies = Map<string, Tally>;
-type Summary = Tally & { byCategory: Tallies; byGoal: Tallies; noteUnits: number };
+type SkipKind = Pick<Skip, 'categoryId' | 'goalId'>;
+/** `groups` has one tally for each pairing of a category and a goal. */
+type Summary = Tally & { groups: Map<string, SkipKind & Tally>; noteUnits: number };
 
 export const NO_TALLY: Tally = { yen: 0, count: 0 };
 
 const blankSummary = (): Summary => ({
   ...NO_TALLY,
-  byCategory: new Map(),
-  byGoal: new Map(),
+  groups: new Map(),
   noteUnits: 0,
 });
 
-function addTo(tallies: Tallies, key: string, yen: number, count: number) {
-  const tally = tallies.get(key);
-  if (!tally) tallies.set(key, { yen, count });
+function addTo(sum: Summary, { categoryId, goalId }: SkipKind, yen: number, count: number) {
+  const key = goalId === null ? categoryId : `${categoryId}\n${goalId}`;
+  const group = sum.groups.get(key);
+  if (!group) sum.groups.set(key, { categoryId, goalId, yen, count });
   else {
-    tally.yen += yen;
-    tally.count += count;
+    group.yen += yen;
+    group.count += count;
   }
+  sum.yen += yen;
+  sum.count += count;
 }
 
 function combine(parts: Iterable<Summary>): Summary {
   const sum = blankSummary();
   for (const part of parts) {
-    sum.yen += part.yen;
-    sum.count += part.count;
     sum.noteUnits += part.noteUnits;
-    part.byCategory.forEach(({ yen, count }, id) => addTo(sum.byCategory, id, yen, count));
-    part.byGoal.forEach(({ yen, count }, id) => addTo(sum.byGoal, id, yen, count));
+    part.groups.forEach((group) => addTo(sum, group, group.yen, group.count));
   }
   return sum;
 }
@@ -49,19 +50,16 @@ function combine(parts: Iterable<Summary>): Summary {
 /** The one pass over a month's records. Every figure in the app is built from its result. */
 export const summariseMonth = memoByIdentity((skips: readonly Skip[]) => {
   const days = new Map<Day, Summary>();
-  let day = '';
+  let day: Day | undefined;
   let sum = blankSummary();
-  for (const { occurredAt, amountYen, categoryId, goalId, note } of skips) {
-    if (!day || !occurredAt.startsWith(day)) {
-      day = dayOf(occurredAt);
+  for (const skip of skips) {
+    if (!day || !skip.occurredAt.startsWith(day)) {
+      day = dayOf(skip.occurredAt);
       sum = blankSummary();
       days.set(day, sum);
     }
-    sum.yen += amountYen;
-    sum.count += 1;
-    if (note) sum.noteUnits += note.length;
-    addTo(sum.byCategory, categoryId, amountYen, 1);
-    if (goalId) addTo(sum.byGoal, goalId, amountYen, 1);
+    if (skip.note) sum.noteUnits += skip.note.length;
+    addTo(sum, skip, skip.amountYen, 1);
   }
   return { ...combine(days.values()), days };
 });
@@ -82,30 +80,35 @@ export function summariseRange(ledger: Ledger, range: DayRange): Summary {
   return combine(parts);
 }
 
-/** Narrows a figure or a list to one category or one goal. */
-export type Scope = { categoryId?: string | null; goalId?: string | null };
+/** Narrows a figure or a list. A category and a goal together mean records that have both. */
+export type SkipFilter = { categoryId?: string | null; goalId?: string | null };
 
-export function tallyIn(summary: Summary | undefined, { categoryId, goalId }: Scope = {}): Tally {
-  if (categoryId) return summary?.byCategory.get(categoryId) ?? NO_TALLY;
-  if (goalId) return summary?.byGoal.get(goalId) ?? NO_TALLY;
-  return summary ?? NO_TALLY;
+export const matchesFilter = (skip: SkipKind, { categoryId, goalId }: SkipFilter): boolean =>
+  (!categoryId || skip.categoryId === categoryId) && (!goalId || skip.goalId === goalId);
+
+export function tallyIn(summary: Summary | undefined, filter: SkipFilter = {}): Tally {
+  const tally = { ...NO_TALLY };
+  summary?.groups.forEach((group) => {
+    if (!matchesFilter(group, filter)) return;
+    tally.yen += group.yen;
+    tally.count += group.count;
+  });
+  return tally;
 }
 
-export const tallyOverall = (ledger: Ledger, scope: Scope): Tally =>
-  tallyIn(summariseAll(ledger), scope);
+export function tallyByCategory(summary: Summary): Map<string, Tally> {
+  const ids = new Set([...summary.groups.values()].map(({ categoryId }) => categoryId));
+  return new Map([...ids].map((categoryId) => [categoryId, tallyIn(summary, { categoryId })]));
+}
 
-/** The tally of one day (`2027-01-06`) or one month (`2027-01`). */
-export function tallyOn(ledger: Ledger, dayOrMonth: string, scope?: Scope): Tally {
-  const month = monthOf(dayOrMonth);
-  const skips = ledger[month];
+export const tallyOverall = (ledger: Ledger, filter: SkipFilter): Tally =>
+  tallyIn(summariseAll(ledger), filter);
+
+export function tallyOn(ledger: Ledger, period: Period, filter?: SkipFilter): Tally {
+  const skips = ledger[monthOf(period)];
   const summary = skips && summariseMonth(skips);
-  return tallyIn(dayOrMonth === month ? summary : summary?.days.get(dayOrMonth), scope);
+  return tallyIn(isMonth(period) ? summary : summary?.days.get(period), filter);
 }
-
-export const rangeOf = (dayOrMonth: string): DayRange =>
-  dayOrMonth === monthOf(dayOrMonth)
-    ? monthRange(dayOrMonth)
-    : { from: dayOrMonth, to: dayOrMonth };
 
 export function firstRecordDay(ledger: Ledger): Day | undefined {
   const first = monthsOldestFirst(ledger)[0]?.[1][0];

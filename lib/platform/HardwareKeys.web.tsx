@@ -4,7 +4,7 @@ import type { PadKey } from '@/lib/domain/money';
 
 import type { HardwareKeysProps } from './HardwareKeys';
 
-/** Tab runs round the sheet, and never reaches the screen behind it. */
+/** Tab runs round the sheet or dialog, and never reaches the screen behind it. */
 function keepFocusInside(sheet: Element | null | undefined, event: KeyboardEvent) {
   const stops = Array.from(
     sheet?.querySelectorAll<HTMLElement>('input, [tabindex="0"]') ?? [],
@@ -23,8 +23,15 @@ export function HardwareKeys({ pad, onEscape }: HardwareKeysProps) {
 
   const handle = useEffectEvent((event: KeyboardEvent) => {
     const { key, target } = event;
-    if (event.isComposing || event.ctrlKey || event.metaKey || event.altKey) return;
-    if (document.querySelectorAll('[aria-modal]').length > 1) return;
+    // Safari sends the key that ends a conversion after the conversion, with this code.
+    const isConverting = event.isComposing || event.keyCode === 229;
+    if (isConverting || event.ctrlKey || event.metaKey || event.altKey) return;
+    if (start.current?.closest('[inert]')) return;
+    if (key === 'Escape' && !event.repeat) {
+      // The sheet under a dialog would be uncovered in time to take this same key.
+      event.stopImmediatePropagation();
+      return onEscape();
+    }
     if (key === 'Tab') {
       tabbed.current = true;
       keepFocusInside(start.current?.closest('[aria-modal]'), event);
@@ -39,18 +46,12 @@ export function HardwareKeys({ pad, onEscape }: HardwareKeysProps) {
     event.stopPropagation();
   });
 
-  // On release, as dialogs close then: one that this press opened would shut at once.
-  const handleRelease = useEffectEvent(({ key }: KeyboardEvent) => {
-    if (key === 'Escape' && document.querySelectorAll('[aria-modal]').length === 1) onEscape();
-  });
-
   useEffect(() => {
     const stop = new AbortController();
     const options = { capture: true, signal: stop.signal };
     const opener = document.activeElement as HTMLElement | null;
     start.current?.focus({ preventScroll: true });
     window.addEventListener('keydown', (event) => handle(event), options);
-    window.addEventListener('keyup', (event) => handleRelease(event), options);
     return () => {
       stop.abort();
       // After the paint, and only if nothing else has taken the focus.
@@ -62,5 +63,5 @@ export function HardwareKeys({ pad, onEscape }: HardwareKeysProps) {
     };
   }, []);
 
-  return <div ref={start} tabIndex={-1} style={{ outline: 'none' }} />;
+  return <div ref={start} tabIndex={-1} style={{ position: 'absolute', outline: 'none' }} />;
 }

@@ -1,2 +1,2 @@
 /** A browser has only a coarse buzz, which is worse than silence under a key. */
-export function tick() {}
+export function tapHaptic() {}

@@ -1,8 +1,8 @@
-import type { Merge } from '@/lib/domain/book';
 import type { BadgeKey, Skip } from '@/lib/domain/model';
+import type { Merge } from '@/lib/domain/userData';
 
 /** Why a change was not made. */
-export type Problem =
+export type ErrorCode =
   | 'writeFailed'
   | 'changedElsewhere'
   | 'gone'
@@ -23,7 +23,7 @@ export type Notice =
   | { kind: 'edited'; skip: Skip; previous: Skip }
   | { kind: 'merged'; merge: Merge }
   | { kind: 'imported'; count: number }
-  | { kind: 'problem'; problem: Problem }
+  | { kind: 'error'; error: ErrorCode }
   | {
       kind:
         | 'badges'

@@ -7,26 +7,26 @@ import {
 } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type PersistConfig, type Persistor } from 'redux-persist';
 
-import { bookSlice } from './bookSlice';
-import { installSlice } from './installSlice';
-import { oneAtATime } from './oneAtATime';
-import type { Saved } from './storage/format';
-import type { Vault } from './storage/vault';
+import { deviceSlice } from './deviceSlice';
+import { createQueue } from './queue';
+import type { PersistedState } from './storage/format';
+import type { StorageEngine } from './storage/storageEngine';
+import { userDataSlice } from './userDataSlice';
 
 /** Memory is set to what storage holds. */
-const savedRestored = createAction<Saved>('saved/restored');
+const persistedStateRestored = createAction<PersistedState>('persisted/restored');
 
-const slices = combineReducers({ book: bookSlice.reducer, install: installSlice.reducer });
+const slices = combineReducers({ userData: userDataSlice.reducer, device: deviceSlice.reducer });
 
-const savedReducer: Reducer<Saved> = (saved, action) =>
-  savedRestored.match(action)
-    ? { book: action.payload.book, install: action.payload.install }
-    : slices(saved, action);
+const persistedReducer: Reducer<PersistedState> = (persisted, action) =>
+  persistedStateRestored.match(action)
+    ? { userData: action.payload.userData, device: action.payload.device }
+    : slices(persisted, action);
 
 export type Persistence = ReturnType<typeof createPersistence>;
 
-/** Joins redux-persist to the vault, and brings back the errors that redux-persist swallows. */
-export function createPersistence(vault: Vault) {
+/** Joins redux-persist to the storage engine, and brings back the errors that redux-persist swallows. */
+export function createPersistence(storageEngine: StorageEngine) {
   let store: Store;
   let persistor: Persistor;
   let failure: { error: unknown } | null = null;
@@ -42,16 +42,17 @@ export function createPersistence(vault: Vault) {
   }
 
   // `deserialize` is missing from the library's types.
-  const config: PersistConfig<Saved> & { deserialize: false } = {
-    key: 'saved',
+  const config: PersistConfig<PersistedState> & { deserialize: false } = {
+    key: 'persisted',
     // With a timeout, a slow read would be taken for an empty one.
     timeout: 0,
     serialize: false,
     deserialize: false,
 
     storage: {
-      getItem: () => vault.load().catch(noteFailure),
-      setItem: (_, { book, install }: Saved) => vault.save({ book, install }).catch(noteFailure),
+      getItem: () => storageEngine.load().catch(noteFailure),
+      setItem: (_, { userData, device }: PersistedState) =>
+        storageEngine.save({ userData, device }).catch(noteFailure),
       removeItem: () => Promise.reject(new Error('Stored data is replaced, never purged')),
     },
   };
@@ -64,9 +65,9 @@ export function createPersistence(vault: Vault) {
   }
 
   return {
-    reducer: persistReducer(config, savedReducer),
+    reducer: persistReducer(config, persistedReducer),
     write,
-    restore: (saved: Saved) => write(savedRestored(saved)),
+    restore: (persisted: PersistedState) => write(persistedStateRestored(persisted)),
 
     async rehydrate(into: Store) {
       store = into;
@@ -76,6 +77,6 @@ export function createPersistence(vault: Vault) {
     },
 
     /** Changes run one at a time, so a failed one can be taken back without touching another. */
-    inTurn: oneAtATime(),
+    enqueue: createQueue(),
   };
 }

@@ -1,19 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { DEFAULT_THEME } from '@/lib/domain/appearance';
 import { visibleCategories } from '@/lib/domain/categories';
-import { listedFrom } from '@/lib/domain/listing';
+import { historyStart } from '@/lib/domain/listing';
 import { streakOn } from '@/lib/domain/streak';
 import { headlineTotals, summariseAll } from '@/lib/domain/totals';
 
 import type { RootState } from './types';
 
-export const selectBook = (state: RootState) => state.saved.book;
-export const selectLedger = (state: RootState) => state.saved.book.ledger;
-export const selectCategories = (state: RootState) => state.saved.book.categories;
-export const selectGoals = (state: RootState) => state.saved.book.goals;
-export const selectSettings = (state: RootState) => state.saved.book.settings;
-export const selectWeekStart = (state: RootState) => state.saved.book.settings.weekStart;
-export const selectIsPro = (state: RootState) => state.saved.install.entitlement?.isPro ?? false;
+export const selectUserData = (state: RootState) => state.persisted.userData;
+export const selectLedger = (state: RootState) => state.persisted.userData.ledger;
+export const selectCategories = (state: RootState) => state.persisted.userData.categories;
+export const selectGoals = (state: RootState) => state.persisted.userData.goals;
+export const selectSettings = (state: RootState) => state.persisted.userData.settings;
+export const selectWeekStart = (state: RootState) => state.persisted.userData.settings.weekStart;
+export const selectIsPro = (state: RootState) => state.persisted.device.entitlement?.isPro ?? false;
 export const selectToday = (state: RootState) => state.session.today;
 export const selectRecordCount = (state: RootState) => summariseAll(selectLedger(state)).count;
 
@@ -29,11 +30,15 @@ export const selectTotals = createSelector(
   headlineTotals,
 );
 export const selectStreak = createSelector([selectLedger, selectToday], streakOn);
-export const selectListedFrom = createSelector([selectToday, selectIsPro], listedFrom);
+export const selectHistoryStart = createSelector([selectToday, selectIsPro], historyStart);
 
 /** A category that has since been deleted stands for the one that took its records. */
-export function selectHeirId(state: RootState, id: string): string | undefined {
+export function selectMergeTargetId(state: RootState, id: string): string | undefined {
   if (selectCategory(state, id)) return id;
   const intoId = state.session.mergedInto.findLast(([fromId]) => fromId === id)?.[1];
-  return intoId && selectHeirId(state, intoId);
+  return intoId && selectMergeTargetId(state, intoId);
 }
+
+/** Without Pro the choice stays stored, and the default is shown. */
+export const selectTheme = (state: RootState) =>
+  selectIsPro(state) ? selectSettings(state) : DEFAULT_THEME;

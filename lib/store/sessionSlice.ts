@@ -1,19 +1,18 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Day } from '@/lib/domain/days';
+import { ALL_DAYS, type Day, type Period } from '@/lib/domain/days';
 
 import { isRemoval, type Toast } from './notices';
-import type { FaultReason } from './storage/format';
+import type { StorageErrorReason } from './storage/format';
 
-/** `period` is a day or a month. */
-export type HistoryFilter = { period: string | null; categoryId: string | null };
+export type HistoryFilter = { period: Period | null; categoryId: string | null };
 
 export const CALCULATOR_MODES = ['purchase', 'pace', 'target'] as const;
 type CalculatorView = { mode: (typeof CALCULATOR_MODES)[number]; categoryId: string | null };
 
 /** State that lasts only as long as the app runs. */
 type Session = {
-  phase: 'loading' | 'ready' | FaultReason;
+  phase: 'loading' | 'ready' | StorageErrorReason;
   today: Day;
   toasts: Toast[];
   toastsShown: number;
@@ -25,7 +24,7 @@ type Session = {
 
 const initialState: Session = {
   phase: 'loading',
-  today: '',
+  today: ALL_DAYS.from,
   toasts: [],
   toastsShown: 0,
   historyFilter: { period: null, categoryId: null },
@@ -40,7 +39,7 @@ export const sessionSlice = createSlice({
     phaseChanged(session, { payload }: PayloadAction<Session['phase']>) {
       session.phase = payload;
     },
-    dayRead(session, { payload }: PayloadAction<Day>) {
+    todayChanged(session, { payload }: PayloadAction<Day>) {
       session.today = payload;
     },
     toastShown(
@@ -60,7 +59,7 @@ export const sessionSlice = createSlice({
       // A newer toast never takes away the chance to undo a removal, and neither does a failure.
       const kept = session.toasts.filter(
         (toast) =>
-          isRemoval(toast.notice) || (notice.kind === 'problem' && toast.notice.kind !== 'problem'),
+          isRemoval(toast.notice) || (notice.kind === 'error' && toast.notice.kind !== 'error'),
       );
       session.toasts = [
         ...kept,
@@ -81,7 +80,7 @@ export const sessionSlice = createSlice({
 
 export const {
   phaseChanged,
-  dayRead,
+  todayChanged,
   toastShown,
   toastDismissed,
   historyFiltered,

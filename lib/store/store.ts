@@ -7,33 +7,33 @@ import { createPersistence } from './persistence';
 import { selectIsPro } from './selectors';
 import { sessionSlice } from './sessionSlice';
 import type { Migration } from './storage/format';
-import { openVault } from './storage/vault';
-import { openSaved, readClock } from './thunks/lifecycle';
-import type { Extras } from './types';
+import { createStorageEngine } from './storage/storageEngine';
+import { loadPersistedState, refreshToday } from './thunks/lifecycle';
+import type { ThunkExtra } from './types';
 
 /** Builds the store and starts loading. `opened` resolves when it is ready or in recovery. */
-export function startStore(services: Services, migrations?: Migration[]) {
-  const vault = openVault(services.storage, services.newId, migrations);
-  const persistence = createPersistence(vault);
+export function createAppStore(services: Services, migrations?: Migration[]) {
+  const storageEngine = createStorageEngine(services.storage, services.newId, migrations);
+  const persistence = createPersistence(storageEngine);
   let billing: Billing | null | undefined;
 
-  const extraArgument: Extras = {
+  const extraArgument: ThunkExtra = {
     ...services,
-    vault,
+    storageEngine,
     persistence,
     billing: (): Billing | null =>
       (billing ??= services.openBilling(selectIsPro(store.getState()))),
   };
 
   const store = configureStore({
-    reducer: { saved: persistence.reducer, session: sessionSlice.reducer },
+    reducer: { persisted: persistence.reducer, session: sessionSlice.reducer },
     // Both checks walk every record on every action, and the browser extension would see them all.
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
     devTools: false,
   });
 
-  store.dispatch(readClock());
-  const opened = store.dispatch(openSaved(() => persistence.rehydrate(store)));
+  store.dispatch(refreshToday());
+  const opened = store.dispatch(loadPersistedState(() => persistence.rehydrate(store)));
   return { store, opened };
 }

@@ -5,16 +5,19 @@ import type { Services } from '@/lib/platform/services';
 
 import type { Persistence } from './persistence';
 import type { sessionSlice } from './sessionSlice';
-import type { Saved } from './storage/format';
-import type { Vault } from './storage/vault';
+import type { PersistedState } from './storage/format';
+import type { StorageEngine } from './storage/storageEngine';
 
-export type RootState = { saved: Saved; session: ReturnType<typeof sessionSlice.reducer> };
+export type RootState = {
+  persisted: PersistedState;
+  session: ReturnType<typeof sessionSlice.reducer>;
+};
 
-export type Extras = Services & {
-  vault: Vault;
+export type ThunkExtra = Services & {
+  storageEngine: StorageEngine;
   persistence: Persistence;
   billing(): Billing | null;
 };
 
-export type Thunk<Result> = ThunkAction<Result, RootState, Extras, UnknownAction>;
-export type Dispatch = ThunkDispatch<RootState, Extras, UnknownAction>;
+export type AppThunk<Result> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

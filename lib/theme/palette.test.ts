@@ -3,15 +3,15 @@ import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
 import { COLOR_KEYS, TONES } from '@/lib/domain/appearance';
 
-import { cardGradient, categoryColor, paletteFor } from './palette';
-import { paperThemeFor } from './paperTheme';
+import { cardGradient, categoryColor, createPalette } from './palette';
+import { createPaperTheme } from './paperTheme';
 
 const contrast = (a, b) => Color(a).contrast(Color(b));
 
 const TEXT_ON_GROUNDS = {
-  text: ['page', 'card', 'wash'],
-  muted: ['page', 'card', 'wash'],
-  accent: ['page', 'card', 'wash'],
+  text: ['page', 'card', 'subtle'],
+  muted: ['page', 'card', 'subtle'],
+  accent: ['page', 'card', 'subtle'],
   danger: ['page', 'card'],
   money: ['page', 'card'],
   onControl: ['control'],
@@ -20,7 +20,7 @@ const TEXT_ON_GROUNDS = {
 
 describe.each([false, true])('dark: %s', (dark) => {
   const themes = COLOR_KEYS.flatMap((color) =>
-    TONES.map((tone) => ({ color, tone, palette: paletteFor(color, tone, dark) })),
+    TONES.map((tone) => ({ color, tone, palette: createPalette(color, tone, dark) })),
   );
 
   test('there are 45 themes, all different', () => {
@@ -29,10 +29,10 @@ describe.each([false, true])('dark: %s', (dark) => {
 
   test('all text in every theme has a contrast of 4.5', () => {
     const faults = themes.flatMap(({ color, tone, palette }) =>
-      Object.entries(TEXT_ON_GROUNDS).flatMap(([ink, grounds]) =>
+      Object.entries(TEXT_ON_GROUNDS).flatMap(([role, grounds]) =>
         grounds
-          .filter((ground) => contrast(palette[ink], palette[ground]) < 4.5)
-          .map((ground) => `${color} ${tone}: ${ink} on ${ground}`),
+          .filter((ground) => contrast(palette[role], palette[ground]) < 4.5)
+          .map((ground) => `${color} ${tone}: ${role} on ${ground}`),
       ),
     );
     expect(faults).toEqual([]);
@@ -46,20 +46,20 @@ describe.each([false, true])('dark: %s', (dark) => {
 
   test('every Material role is mapped', () => {
     const stock = dark ? MD3DarkTheme : MD3LightTheme;
-    expect(Object.keys(paperThemeFor(themes[0].palette).colors).sort()).toEqual(
+    expect(Object.keys(createPaperTheme(themes[0].palette).colors).sort()).toEqual(
       Object.keys(stock.colors).sort(),
     );
   });
 });
 
 test('the default theme is the design’s', () => {
-  expect(paletteFor('slate', 'standard', false)).toMatchObject({
+  expect(createPalette('slate', 'standard', false)).toMatchObject({
     page: '#F4F6F8',
     control: '#2D3748',
     money: '#15803D',
     muted: '#5C6570',
   });
-  expect(paletteFor('slate', 'standard', true)).toMatchObject({
+  expect(createPalette('slate', 'standard', true)).toMatchObject({
     page: '#121418',
     control: '#E2E8F0',
     money: '#4ADE80',

@@ -24,7 +24,7 @@ const NEUTRALS = {
     muted: '#5C6570',
     money: '#15803D',
     danger: '#B42318',
-    ink: '#2D3748',
+    control: '#2D3748',
   },
   dark: {
     page: '#121418',
@@ -34,7 +34,7 @@ const NEUTRALS = {
     muted: '#9AA3AD',
     money: '#4ADE80',
     danger: '#FDA29B',
-    ink: '#E2E8F0',
+    control: '#E2E8F0',
   },
 };
 
@@ -63,18 +63,20 @@ function readableOn(grounds: string[], color: string): string {
 }
 
 // On a light page a control carries white text, so it is darker than the same colour in a chart.
-const themeInk = (colorKey: ColorKey, dark: boolean) =>
+const themeBaseColor = (colorKey: ColorKey, dark: boolean) =>
   dark ? HUES[colorKey][1] : readableOn(['#FFFFFF'], HUES[colorKey][0]);
 
-export type Palette = ReturnType<typeof paletteFor>;
+export type Palette = ReturnType<typeof createPalette>;
 
-export function paletteFor(colorKey: ColorKey, tone: Tone, dark: boolean) {
+export function createPalette(colorKey: ColorKey, tone: Tone, dark: boolean) {
   const base = dark ? NEUTRALS.dark : NEUTRALS.light;
   const { whiten, blacken, saturate, tint } = TONE_RECIPES[tone];
-  const hue = Color(colorKey === 'slate' ? base.ink : themeInk(colorKey, dark)).saturate(saturate);
+  const hue = Color(colorKey === 'slate' ? base.control : themeBaseColor(colorKey, dark)).saturate(
+    saturate,
+  );
   const control = hue.mix(Color('#FFF'), whiten).mix(Color('#000'), blacken).hex();
   const page = Color(base.page).mix(hue, tint).hex();
-  const wash = Color(page)
+  const subtle = Color(page)
     .mix(hue, dark ? 0.12 : 0.06)
     .hex();
   const grounds = [page, base.card];
@@ -85,18 +87,18 @@ export function paletteFor(colorKey: ColorKey, tone: Tone, dark: boolean) {
     card: base.card,
     line: base.line,
     /** A quiet fill: tracks, keys and pressed rows. */
-    wash,
+    subtle,
     text: base.text,
-    muted: readableOn([...grounds, wash], base.muted),
+    muted: readableOn([...grounds, subtle], base.muted),
     money: readableOn(grounds, base.money),
-    danger: readableOn([...grounds, wash], base.danger),
+    danger: readableOn([...grounds, subtle], base.danger),
     control,
     onControl: readableOn(
       [control],
       Color(control).luminosity() > 0.18 ? NEUTRALS.light.text : '#FFFFFF',
     ),
     /** The theme's colour where it has to be read as text. */
-    accent: readableOn([...grounds, wash], control),
+    accent: readableOn([...grounds, subtle], control),
     scrim: 'rgba(0, 0, 0, 0.45)',
   };
 }
@@ -105,10 +107,10 @@ export const categoryColor = (colorKey: ColorKey, dark: boolean): string =>
   HUES[colorKey][dark ? 1 : 0];
 
 /** The same colour, faint enough to sit behind an icon or text. */
-export const faint = (hex: string): string => `${hex}24`;
+export const translucent = (hex: string): string => `${hex}24`;
 
 /** The share card is white on a deep colour in both modes, as it is seen outside the app. */
 export const cardGradient = (colorKey: ColorKey): [string, string] => {
-  const top = themeInk(colorKey, false);
+  const top = themeBaseColor(colorKey, false);
   return [top, Color(top).mix(Color(NEUTRALS.dark.page), 0.55).hex()];
 };

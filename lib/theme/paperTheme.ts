@@ -1,20 +1,25 @@
-// Importing the MD3 themes by name would bundle the whole of Paper.
-import { DefaultTheme } from 'react-native-paper';
-
-import { memoByIdentity } from '@/lib/domain/memoByIdentity';
+import { StyleSheet } from 'react-native';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Palette } from './palette';
-import { RADIUS } from './tokens';
+import { RADIUS, TYPOGRAPHY } from './tokens';
 
-/**
- * Every Material role is mapped: one left out would show Paper's lavender.
- * It is passed to each Paper part, since a provider would load Paper before the first frame.
- */
-export const paperThemeFor = memoByIdentity((palette: Palette): typeof DefaultTheme => {
-  const { page, card, line, wash, text, muted, accent, control, onControl, danger, scrim } =
+export type PaletteTheme = MD3Theme & { palette: Palette };
+
+// With no family or line height, text takes the system font and its own spacing.
+const fonts = {
+  ...DefaultTheme.fonts,
+  ...StyleSheet.create({ ...TYPOGRAPHY, bodyLarge: TYPOGRAPHY.titleMedium, default: {} }),
+} as MD3Theme['fonts'];
+
+/** Every Material role is mapped: one left out would show Paper's lavender. */
+export function createPaperTheme(palette: Palette): PaletteTheme {
+  const { page, card, line, subtle, text, muted, accent, control, onControl, danger, scrim } =
     palette;
   return {
     ...DefaultTheme,
+    palette,
+    fonts,
     dark: palette.dark,
     roundness: RADIUS / 4,
     colors: {
@@ -24,25 +29,25 @@ export const paperThemeFor = memoByIdentity((palette: Palette): typeof DefaultTh
       onPrimaryContainer: onControl,
       secondary: accent,
       onSecondary: card,
-      secondaryContainer: wash,
+      secondaryContainer: subtle,
       onSecondaryContainer: text,
       tertiary: accent,
       onTertiary: card,
-      tertiaryContainer: wash,
+      tertiaryContainer: subtle,
       onTertiaryContainer: text,
       error: danger,
       onError: card,
-      errorContainer: wash,
+      errorContainer: subtle,
       onErrorContainer: danger,
       background: page,
       onBackground: text,
       surface: card,
       onSurface: text,
-      surfaceVariant: wash,
+      surfaceVariant: subtle,
       onSurfaceVariant: muted,
-      surfaceDisabled: wash,
+      surfaceDisabled: line,
       onSurfaceDisabled: muted,
-      outline: muted,
+      outline: line,
       outlineVariant: line,
       inverseSurface: text,
       inverseOnSurface: page,
@@ -60,4 +65,4 @@ export const paperThemeFor = memoByIdentity((palette: Palette): typeof DefaultTh
       },
     },
   };
-});
+}

@@ -1,11 +1,7 @@
-import { createContext, use } from 'react';
+import { useTheme } from 'react-native-paper';
 
 import type { Palette } from './palette';
+import type { PaletteTheme } from './paperTheme';
 
-export const PaletteContext = createContext<Palette | null>(null);
-
-export function usePalette(): Palette {
-  const palette = use(PaletteContext);
-  if (!palette) throw new Error('A themed part was drawn outside the theme');
-  return palette;
-}
+/** The theme's colours under the app's own names, with those that Material has no role for. */
+export const usePalette = (): Palette => useTheme<PaletteTheme>().palette;

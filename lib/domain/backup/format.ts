@@ -3,7 +3,7 @@ export const BACKUP_VERSION = 1;
 export type BackupList = 'records' | 'categories' | 'goals' | 'badgeAwards';
 
 /** Why a file was refused. `path` is a place in the file: `['records', 5, 'amountYen']`. */
-export type Refusal =
+export type ImportError =
   | {
       cause:
         | 'tooLarge'

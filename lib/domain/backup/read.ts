@@ -2,19 +2,20 @@ import * as z from 'zod/mini';
 
 import { preselectedCategoryId, visibleCategories } from '../categories';
 import { ledgerOf } from '../ledger';
-import { LIMITS, type Book, type Skip } from '../model';
-import { bookDetailsSchema, skipSchema } from '../schema';
+import { LIMITS, type UserData, type Skip } from '../model';
+import { userDetailsSchema, skipSchema } from '../schema';
 import { foldName } from '../text';
 
-import { BACKUP_VERSION, type BackupList, type Refusal } from './format';
+import { BACKUP_VERSION, type BackupList, type ImportError } from './format';
 
-type Details = Omit<Book, 'ledger'>;
-export type BackupReading =
-  { book: Book; refusal?: undefined } | { book?: undefined; refusal: Refusal };
+type Details = Omit<UserData, 'ledger'>;
+export type BackupResult =
+  | { userData: UserData; importError?: undefined }
+  | { userData?: undefined; importError: ImportError };
 
 const envelopeSchema = z.looseObject({ formatVersion: z.int().check(z.minimum(1)) });
 
-function fieldRefusal(file: unknown, path: PropertyKey[]): Refusal {
+function fieldError(file: unknown, path: PropertyKey[]): ImportError {
   const value = path.reduce<unknown>((parent, key) => Object(parent)[key], file);
   if (value === undefined) return { cause: 'missing', path, value };
   const isUtc = path.at(-1) === 'occurredAt' && typeof value === 'string' && value.endsWith('Z');
@@ -26,7 +27,7 @@ function duplicateIn<Item>(
   items: Item[],
   field: keyof Item,
   fold = String as (value: string) => string,
-): Refusal | undefined {
+): ImportError | undefined {
   const seen = new Set<string>();
   const index = items.findIndex((item) => seen.size === seen.add(fold(String(item[field]))).size);
   return index < 0
@@ -38,7 +39,7 @@ function danglingIn(
   records: Skip[],
   field: 'categoryId' | 'goalId',
   targets: { id: string }[],
-): Refusal | undefined {
+): ImportError | undefined {
   const known = new Set<string | null>([null, ...targets.map(({ id }) => id)]);
   const index = records.findIndex((skip) => !known.has(skip[field]));
   return index < 0
@@ -49,7 +50,7 @@ function danglingIn(
 function inconsistency(
   records: Skip[],
   { categories, goals, badgeAwards }: Details,
-): Refusal | undefined {
+): ImportError | undefined {
   if (visibleCategories(categories).length === 0) return { cause: 'noneVisible' };
   if (goals.filter((goal) => goal.isDefault).length > 1) return { cause: 'manyDefaults' };
   return (
@@ -63,19 +64,20 @@ function inconsistency(
   );
 }
 
-function bookFrom(json: unknown): BackupReading {
+function userDataFrom(json: unknown): BackupResult {
   const file = envelopeSchema.safeParse(json).data;
-  if (!file) return { refusal: { cause: 'notBackup' } };
-  if (file.formatVersion > BACKUP_VERSION) return { refusal: { cause: 'newer' } };
+  if (!file) return { importError: { cause: 'notBackup' } };
+  if (file.formatVersion > BACKUP_VERSION) return { importError: { cause: 'newer' } };
   for (const list of ['records', 'categories', 'goals'] as const) {
     const items = file[list];
     if (Array.isArray(items) && items.length > LIMITS[list])
-      return { refusal: { cause: 'tooMany', list } };
+      return { importError: { cause: 'tooMany', list } };
   }
-  if (!Array.isArray(file.records)) return { refusal: fieldRefusal(file, ['records']) };
+  if (!Array.isArray(file.records)) return { importError: fieldError(file, ['records']) };
 
-  const details = bookDetailsSchema.safeParse(file);
-  if (!details.success) return { refusal: fieldRefusal(file, details.error.issues[0]?.path ?? []) };
+  const details = userDetailsSchema.safeParse(file);
+  if (!details.success)
+    return { importError: fieldError(file, details.error.issues[0]?.path ?? []) };
 
   // One by one, so that a large bad file stops at its first fault.
   const records: Skip[] = [];
@@ -83,21 +85,25 @@ function bookFrom(json: unknown): BackupReading {
     const { data, error } = skipSchema.safeParse(item);
     if (!data)
       return {
-        refusal: fieldRefusal(file, ['records', records.length, ...(error.issues[0]?.path ?? [])]),
+        importError: fieldError(file, [
+          'records',
+          records.length,
+          ...(error.issues[0]?.path ?? []),
+        ]),
       };
     records.push(data);
   }
 
-  const refusal = inconsistency(records, details.data);
-  if (refusal) return { refusal };
+  const importError = inconsistency(records, details.data);
+  if (importError) return { importError };
   const { categories, settings } = details.data;
   if (!categories.some(({ id }) => id === settings.lastCategoryId)) {
     settings.lastCategoryId = preselectedCategoryId(categories, settings.lastCategoryId);
   }
-  return { book: { ledger: ledgerOf(records), ...details.data } };
+  return { userData: { ledger: ledgerOf(records), ...details.data } };
 }
 
-export function readBackup(bytes: Uint8Array): BackupReading {
+export function readBackup(bytes: Uint8Array): BackupResult {
   let text: string | undefined;
   let json: unknown;
   try {
@@ -105,8 +111,8 @@ export function readBackup(bytes: Uint8Array): BackupReading {
     text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
     json = JSON.parse(text);
   } catch {
-    if (text === undefined) return { refusal: { cause: 'notText' } };
-    return { refusal: { cause: text.trim() ? 'notJson' : 'empty' } };
+    if (text === undefined) return { importError: { cause: 'notText' } };
+    return { importError: { cause: text.trim() ? 'notJson' : 'empty' } };
   }
-  return bookFrom(json);
+  return userDataFrom(json);
 }

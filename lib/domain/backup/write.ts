@@ -1,12 +1,12 @@
 import type { Instant } from '../days';
 import { allSkips } from '../ledger';
-import type { Book } from '../model';
+import type { UserData } from '../model';
 
 import { BACKUP_VERSION } from './format';
 
 /** `extras` are keys that import ignores. */
 export const backupText = (
-  { ledger, ...details }: Book,
+  { ledger, ...details }: UserData,
   exportedAt: Instant,
   extras?: object,
 ): string =>

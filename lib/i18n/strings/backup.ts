@@ -1,6 +1,6 @@
-import { pair } from './pair';
+import { defineStrings } from './defineStrings';
 
-export const backup = pair(
+export const backup = defineStrings(
   {
     title: 'Backup',
     exportBody:
@@ -54,7 +54,7 @@ export const backup = pair(
   },
 );
 
-export const refusal = pair(
+export const importError = defineStrings(
   {
     tooLarge: 'It is larger than 100 MB.',
     unreadable: "It couldn't be read. Copy it to this device and try again.",
@@ -93,7 +93,7 @@ export const refusal = pair(
   },
 );
 
-export const backupItem = pair(
+export const backupItem = defineStrings(
   {
     records: 'Record {{number}}',
     categories: 'Category {{number}}',
@@ -108,7 +108,7 @@ export const backupItem = pair(
   },
 );
 
-export const backupItems = pair(
+export const backupItems = defineStrings(
   {
     records: 'records',
     categories: 'categories',
@@ -121,7 +121,7 @@ export const backupItems = pair(
   },
 );
 
-export const backupRules = pair(
+export const backupRules = defineStrings(
   {
     amountYen: 'An amount is a whole number from 1 to 9999999.',
     targetYen: 'A target is a whole number from 1 to 999999999.',
@@ -140,7 +140,7 @@ export const backupRules = pair(
   },
 );
 
-export const recovery = pair(
+export const recovery = defineStrings(
   {
     title: 'Your data needs attention',
     unreadable:

@@ -1,6 +1,6 @@
-import { pair } from './pair';
+import { defineStrings } from './defineStrings';
 
-export const calculator = pair(
+export const calculator = defineStrings(
   {
     mode: 'What to work out',
     purchase: 'This purchase',

@@ -1,6 +1,6 @@
-import { pair } from './pair';
+import { defineStrings } from './defineStrings';
 
-export const builtIn = pair(
+export const builtIn = defineStrings(
   {
     'convenience-store': 'Convenience store',
     cafe: 'Café',
@@ -21,7 +21,7 @@ export const builtIn = pair(
   },
 );
 
-export const categories = pair(
+export const categories = defineStrings(
   {
     title: 'Categories',
     all: 'All categories',
@@ -73,11 +73,10 @@ export const categories = pair(
   },
 );
 
-export const insight = pair(
+export const breakdown = defineStrings(
   {
-    title: 'By category',
+    title: 'Breakdown',
     top: 'Top categories',
-    breakdown: 'Breakdown',
     week: 'Week',
     month: 'Month',
     year: 'Year',
@@ -101,9 +100,8 @@ export const insight = pair(
     keepUpBasis: 'An estimate, from {{monthly}} a month at {{rate}}%',
   },
   {
-    title: 'カテゴリ別',
+    title: '内訳',
     top: 'カテゴリ別トップ3',
-    breakdown: '内訳を見る',
     week: '週',
     month: '月',
     year: '年',

@@ -1,6 +1,6 @@
-import { pair } from './pair';
+import { defineStrings } from './defineStrings';
 
-export const common = pair(
+export const common = defineStrings(
   {
     language: 'en',
     appName: 'Expense Saving Tracker',
@@ -21,7 +21,7 @@ export const common = pair(
     viewAll: 'View all',
     period: 'Period',
     colour: 'Colour',
-    discardTitle: 'Discard what you typed?',
+    discardTitle: 'Discard your changes?',
     discard: 'Discard',
     keepEditing: 'Keep editing',
     listSeparator: ', ',
@@ -59,7 +59,7 @@ export const common = pair(
   },
 );
 
-export const tabs = pair(
+export const tabs = defineStrings(
   {
     home: 'Home',
     history: 'History',
@@ -76,7 +76,7 @@ export const tabs = pair(
   },
 );
 
-export const datePatterns = pair(
+export const datePatterns = defineStrings(
   {
     day: 'MMM d',
     dayYear: 'MMM d, yyyy',
@@ -103,7 +103,7 @@ export const datePatterns = pair(
   },
 );
 
-export const colours = pair(
+export const colours = defineStrings(
   {
     slate: 'Slate',
     red: 'Red',
@@ -128,7 +128,7 @@ export const colours = pair(
   },
 );
 
-export const number = pair(
+export const number = defineStrings(
   {
     empty: 'Enter a number from {{min}} to {{max}}.',
     notNumber: 'Use digits only, from {{min}} to {{max}}.',
@@ -145,7 +145,7 @@ export const number = pair(
   },
 );
 
-export const problem = pair(
+export const error = defineStrings(
   {
     writeFailed:
       "Couldn't save, so nothing has changed. Check that the device has free space, then try again.",
@@ -184,7 +184,7 @@ export const problem = pair(
   },
 );
 
-export const toast = pair(
+export const toast = defineStrings(
   {
     recorded: 'Saved {{amount}} · {{category}}',
     edited: 'Updated {{amount}} · {{category}}',
@@ -226,7 +226,7 @@ export const toast = pair(
   },
 );
 
-export const missing = pair(
+export const missing = defineStrings(
   {
     title: 'Not found',
     body: 'There is nothing at this link. It may have been deleted.',
@@ -239,7 +239,7 @@ export const missing = pair(
   },
 );
 
-export const crash = pair(
+export const crash = defineStrings(
   {
     title: 'Something went wrong',
     body: 'This screen stopped working. Everything you saved is still on the device.',

@@ -1,6 +1,6 @@
-import { pair } from './pair';
+import { defineStrings } from './defineStrings';
 
-export const goals = pair(
+export const goals = defineStrings(
   {
     emptyBody: 'A trip, a move, something you want: give your skips somewhere to go.',
     emptyAction: 'Set a goal',
@@ -55,7 +55,7 @@ export const goals = pair(
   },
 );
 
-export const badges = pair(
+export const badges = defineStrings(
   {
     title: 'Badges',
     progress: '{{earned}} of {{all}} earned. Tap one to share it.',
@@ -92,7 +92,7 @@ export const badges = pair(
   },
 );
 
-export const share = pair(
+export const share = defineStrings(
   {
     title: 'Share a card',
     skipped: 'Skipped: {{category}}',

@@ -1,6 +1,6 @@
-import { pair } from './pair';
+import { defineStrings } from './defineStrings';
 
-export const iconGroups = pair(
+export const iconGroups = defineStrings(
   {
     drinks: 'Drinks',
     food: 'Food',
@@ -19,7 +19,7 @@ export const iconGroups = pair(
   },
 );
 
-export const icons = pair(
+export const icons = defineStrings(
   {
     coffee: 'Coffee',
     tea: 'Tea',

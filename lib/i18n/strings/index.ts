@@ -21,5 +21,5 @@ const GROUPS = {
 export type Language = 'en' | 'ja';
 export type Strings = { [Group in keyof typeof GROUPS]: (typeof GROUPS)[Group]['en'] };
 
-export const stringsIn = (language: Language) =>
+export const getStrings = (language: Language) =>
   Object.fromEntries(Object.entries(GROUPS).map(([name, group]) => [name, group[language]]));

@@ -1,6 +1,6 @@
-import { pair } from './pair';
+import { defineStrings } from './defineStrings';
 
-export const home = pair(
+export const home = defineStrings(
   {
     all: 'Saved all time',
     today: 'Today',
@@ -31,7 +31,7 @@ export const home = pair(
   },
 );
 
-export const chart = pair(
+export const chart = defineStrings(
   {
     week: '7 days',
     month: 'This month',
@@ -48,7 +48,7 @@ export const chart = pair(
   },
 );
 
-export const record = pair(
+export const record = defineStrings(
   {
     open: 'Record',
     title: 'Record a skip',
@@ -99,7 +99,7 @@ export const record = pair(
   },
 );
 
-export const history = pair(
+export const history = defineStrings(
   {
     latest: 'Latest records',
     locked: 'Older records: Pro',

@@ -1,6 +1,6 @@
-import { pair } from './pair';
+import { defineStrings } from './defineStrings';
 
-export const settings = pair(
+export const settings = defineStrings(
   {
     categoriesHint: 'Add, rename, reorder, hide',
     theme: 'Theme',
@@ -33,7 +33,7 @@ export const settings = pair(
   },
 );
 
-export const tones = pair(
+export const tones = defineStrings(
   {
     pale: 'Pale',
     soft: 'Soft',
@@ -50,7 +50,7 @@ export const tones = pair(
   },
 );
 
-export const about = pair(
+export const about = defineStrings(
   {
     version: 'Version {{version}}',
     privacy: 'Everything stays on this device',
@@ -69,7 +69,7 @@ export const about = pair(
   },
 );
 
-export const pro = pair(
+export const pro = defineStrings(
   {
     title: 'Pro',
     see: 'See Pro',

@@ -1,16 +1,15 @@
 import { visibleCategories } from '@/lib/domain/categories';
-import { monthOf } from '@/lib/domain/days';
-import type { Book, Skip } from '@/lib/domain/model';
+import type { UserData, Skip } from '@/lib/domain/model';
 import { summariseAll } from '@/lib/domain/totals';
 
 import {
   HEAD_KEY,
   headSchema,
   pageKey,
-  StorageFault,
+  StorageError,
   type Migration,
   type PageIndex,
-  type Saved,
+  type PersistedState,
   type Snapshot,
 } from './format';
 import { decodePage } from './pageCodec';
@@ -19,11 +18,10 @@ function must(holds: unknown, what: string): asserts holds {
   if (!holds) throw new Error(`Expected ${what}`);
 }
 
-function checkReferences({ ledger, categories, goals }: Book) {
-  const { byCategory, byGoal } = summariseAll(ledger);
-  const allIn = (ids: Iterable<string>, list: { id: string }[]) =>
-    [...ids].every((id) => list.some((item) => item.id === id));
-  must(allIn(byCategory.keys(), categories) && allIn(byGoal.keys(), goals), 'known references');
+function checkReferences({ ledger, categories, goals }: UserData) {
+  const has = (list: { id: string }[], id: string) => list.some((item) => item.id === id);
+  for (const { categoryId, goalId } of summariseAll(ledger).groups.values())
+    must(has(categories, categoryId) && (!goalId || has(goals, goalId)), 'known references');
   must(visibleCategories(categories).length, 'a visible category');
 }
 
@@ -37,7 +35,7 @@ function readMonth(month: string, pageIds: string[], rows: Snapshot['rows']) {
     }
     return { id, skips: skips as Skip[] };
   });
-  must(monthOf(latest) === month, 'records of this month');
+  must(latest.startsWith(month), 'records of this month');
   return list;
 }
 
@@ -46,22 +44,22 @@ export function decodeRows(rows: Map<string, string | null>, migrations: Migrati
   try {
     const head = JSON.parse(rows.get(HEAD_KEY) ?? '');
     must(Number.isInteger(head.version) && head.version >= 1, 'a format version');
-    if (head.version > migrations.length + 1) throw new StorageFault('newer');
+    if (head.version > migrations.length + 1) throw new StorageError('newer');
     const pending = migrations.slice(head.version - 1);
     const snapshot = pending.reduce<Snapshot>((old, migrate) => migrate(old), { head, rows });
 
-    const { pages, book: details, install } = headSchema.parse(snapshot.head);
+    const { pages, book: details, install: device } = headSchema.parse(snapshot.head);
     const index: PageIndex = {};
     const ledger: Record<string, readonly Skip[]> = {};
     for (const [month, pageIds] of Object.entries(pages)) {
       const list = (index[month] = readMonth(month, pageIds, snapshot.rows));
       ledger[month] = Object.freeze(([] as Skip[]).concat(...list.map((page) => page.skips)));
     }
-    const saved: Saved = { book: { ledger, ...details }, install };
-    checkReferences(saved.book);
+    const persisted: PersistedState = { userData: { ledger, ...details }, device };
+    checkReferences(persisted.userData);
     // Migrated pages exist only in memory, so none of the stored ones can be kept.
-    return { saved, index: pending.length ? {} : index };
+    return { persisted, index: pending.length ? {} : index };
   } catch (error) {
-    throw error instanceof StorageFault ? error : new StorageFault('damaged', error);
+    throw error instanceof StorageError ? error : new StorageError('damaged', error);
   }
 }

@@ -1,16 +1,15 @@
 import * as z from 'zod/mini';
 
-import type { Month } from '@/lib/domain/days';
-import type { Book, Install, Skip } from '@/lib/domain/model';
-import { bookDetailsSchema, installSchema } from '@/lib/domain/schema';
+import type { UserData, DeviceState, Skip } from '@/lib/domain/model';
+import { userDetailsSchema, deviceSchema } from '@/lib/domain/schema';
 
 export const KEY_PREFIX = 'savings:';
 export const HEAD_KEY = `${KEY_PREFIX}head`;
 export const pageKey = (pageId: string) => `${KEY_PREFIX}page:${pageId}`;
 
-export type Saved = { book: Book; install: Install };
-export type Page = { id: string; skips: readonly Skip[] };
-export type PageIndex = Record<Month, Page[]>;
+export type PersistedState = { userData: UserData; device: DeviceState };
+export type StoredPage = { id: string; skips: readonly Skip[] };
+export type PageIndex = Record<string, StoredPage[]>;
 
 /** The parsed head and every stored row by key, not yet checked. */
 export type Snapshot = { head: Record<string, unknown>; rows: Map<string, string | null> };
@@ -19,12 +18,12 @@ export type Snapshot = { head: Record<string, unknown>; rows: Map<string, string
 export type Migration = (snapshot: Snapshot) => Snapshot;
 export const MIGRATIONS: Migration[] = [];
 
-export type FaultReason = 'unreadable' | 'damaged' | 'newer' | 'unconfirmed';
+export type StorageErrorReason = 'unreadable' | 'damaged' | 'newer' | 'unconfirmed';
 
 /** Storage cannot be trusted, and nothing more is written to it. */
-export class StorageFault extends Error {
+export class StorageError extends Error {
   constructor(
-    readonly reason: FaultReason,
+    readonly reason: StorageErrorReason,
     cause?: unknown,
   ) {
     super(`Storage is ${reason}`, { cause });
@@ -33,18 +32,25 @@ export class StorageFault extends Error {
 
 export const headSchema = z.object({
   pages: z.record(z.string(), z.array(z.string()).check(z.minLength(1))),
-  book: bookDetailsSchema,
-  install: installSchema,
+  book: userDetailsSchema,
+  install: deviceSchema,
 });
 
 // iOS can lose a value in a crash as it shrinks to 1,024 characters or fewer.
 const MIN_HEAD_LENGTH = 1100;
 
-export function encodeHead(version: number, { book, install }: Saved, index: PageIndex): string {
+export function encodeHead(
+  version: number,
+  { userData, device }: PersistedState,
+  index: PageIndex,
+): string {
   const pages = Object.fromEntries(
     Object.entries(index).map(([month, list]) => [month, list.map(({ id }) => id)]),
   );
-  return JSON.stringify({ version, pages, book: { ...book, ledger: undefined }, install }).padEnd(
-    MIN_HEAD_LENGTH,
-  );
+  return JSON.stringify({
+    version,
+    pages,
+    book: { ...userData, ledger: undefined },
+    install: device,
+  }).padEnd(MIN_HEAD_LENGTH);
 }

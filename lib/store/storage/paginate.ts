@@ -1,6 +1,6 @@
 import type { Skip } from '@/lib/domain/model';
 
-import type { Page } from './format';
+import type { StoredPage } from './format';
 
 /** Keeps the largest possible page under Android's 2 MB row limit. */
 const PAGE_SIZE = 250;
@@ -8,11 +8,11 @@ const PAGE_SIZE = 250;
 /** Splits a month into pages, keeping every old page whose records are untouched. */
 export function paginate(
   skips: readonly Skip[],
-  oldPages: Page[],
-  newPage: (skips: Skip[]) => Page,
-): Page[] {
+  oldPages: StoredPage[],
+  newPage: (skips: Skip[]) => StoredPage,
+): StoredPage[] {
   const byFirstSkip = new Map(oldPages.map((page) => [page.skips[0], page]));
-  const pages: Page[] = [];
+  const pages: StoredPage[] = [];
 
   function addLoose(from: number, to: number) {
     if (from === to) return;

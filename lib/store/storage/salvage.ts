@@ -1,18 +1,18 @@
 import type * as z from 'zod/mini';
 
 import {
-  numbered,
+  withSortOrder,
   preselectedCategoryId,
   seedCategories,
   visibleCategories,
 } from '@/lib/domain/categories';
 import { ledgerOf } from '@/lib/domain/ledger';
-import type { Book, Skip } from '@/lib/domain/model';
+import type { UserData, Skip } from '@/lib/domain/model';
 import {
   badgeAwardSchema,
   categorySchema,
   goalSchema,
-  installSchema,
+  deviceSchema,
   settingsSchema,
   skipSchema,
 } from '@/lib/domain/schema';
@@ -20,7 +20,7 @@ import type { KeyValueStore } from '@/lib/platform/keyValueStore';
 
 import { HEAD_KEY, headSchema, pageKey } from './format';
 import { decodePage } from './pageCodec';
-import { freshSaved, ownKeys } from './vault';
+import { initialPersistedState, ownKeys } from './storageEngine';
 
 function parsed(text: string | null | undefined): Record<string, unknown> {
   try {
@@ -33,9 +33,9 @@ function parsed(text: string | null | undefined): Record<string, unknown> {
 const validItems = <Item>(list: unknown, schema: z.ZodMiniType<Item>): Item[] =>
   (Array.isArray(list) ? list : []).flatMap((item) => schema.safeParse(item).data ?? []);
 
-function salvageDetails(stored: Record<string, unknown>, fresh: Book) {
+function salvageDetails(stored: Record<string, unknown>, fresh: UserData) {
   const found = validItems(stored.categories, categorySchema);
-  const categories = numbered(found.length ? found : seedCategories());
+  const categories = withSortOrder(found.length ? found : seedCategories());
   return {
     categories: visibleCategories(categories).length
       ? categories
@@ -53,9 +53,9 @@ export async function salvage(storage: KeyValueStore) {
   for (const key of await ownKeys(storage))
     rows.set(key, await storage.getItem(key).catch(() => null));
 
-  const fresh = freshSaved();
+  const fresh = initialPersistedState();
   const head = parsed(rows.get(HEAD_KEY));
-  const details = salvageDetails(Object(head.book), fresh.book);
+  const details = salvageDetails(Object(head.book), fresh.userData);
   const categoryIds = new Set(details.categories.map(({ id }) => id));
   const goalIds = new Set<string | null>(details.goals.map(({ id }) => id));
   const spareId = preselectedCategoryId(details.categories, 'other');
@@ -82,8 +82,8 @@ export async function salvage(storage: KeyValueStore) {
   }
 
   return {
-    book: { ledger: ledgerOf(skips.values()), ...details },
-    install: installSchema.safeParse(head.install).data ?? fresh.install,
+    userData: { ledger: ledgerOf(skips.values()), ...details },
+    device: deviceSchema.safeParse(head.install).data ?? fresh.device,
     raw,
     isWhole:
       trusted !== rows &&

@@ -2,15 +2,15 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
-import { refusalWords } from '@/lib/i18n/refusalWords';
-import { translatorFor } from '@/lib/i18n/translator';
+import { importErrorText } from '@/lib/i18n/importErrorText';
+import { getI18n } from '@/lib/i18n/i18n';
 import { actionLists, expectSound, perform } from '@/test/actions';
 import { FAMILY, history, PRO, TODAY } from '@/test/samples';
 import { launch } from '@/test/storeKit';
 
 import { selectIsPro, selectTotals } from '../selectors';
 
-import { eraseEverything, exportBackup, importBackup, pickBackup } from './backup';
+import { eraseAllData, exportBackup, importBackup, pickBackup } from './backup';
 
 const sample = (name) => readFileSync(`test/cases/${name}`);
 const clean = sample('backup-20.json').toString();
@@ -24,15 +24,17 @@ function edited(edit) {
 /** Resolves to the cause in English, or to null if the file was imported. */
 async function bringIn(app, content) {
   app.pick(content);
-  const { book, refusal } = await app.send(pickBackup());
-  return refusal ? refusalWords(translatorFor('en').t, refusal) : app.send(importBackup(book));
+  const { userData, importError } = await app.dispatch(pickBackup());
+  return importError
+    ? importErrorText(getI18n('en').t, importError)
+    : app.dispatch(importBackup(userData));
 }
 
 test.each(readdirSync('test/cases/backup-same'))('%s imports like the clean file', async (name) => {
   const [app, reference] = [await launch(), await launch()];
   await bringIn(reference, clean);
   expect(await bringIn(app, sample(`backup-same/${name}`))).toBeNull();
-  expect(app.book()).toEqual(reference.book());
+  expect(app.userData()).toEqual(reference.userData());
   expect(app.skips()).toEqual(JSON.parse(clean).records);
   expect(app.select(selectTotals).all).toBe(20_160);
 });
@@ -101,7 +103,7 @@ test.each([
 test('a file over 100 MB is refused unread', async () => {
   const app = await launch();
   app.world.picked = { size: 100_000_001, read: jest.fn() };
-  expect(await app.send(pickBackup())).toEqual({ refusal: { cause: 'tooLarge' } });
+  expect(await app.dispatch(pickBackup())).toEqual({ importError: { cause: 'tooLarge' } });
   expect(app.world.picked.read).not.toHaveBeenCalled();
 });
 
@@ -111,16 +113,16 @@ test('import grants no Pro, keeps an opt-out, and brings goals and badges in lin
   await bringIn(
     app,
     edited((file) => {
-      Object.assign(file, { entitlement: PRO, install: { entitlement: PRO }, badgeAwards: [] });
+      Object.assign(file, { entitlement: PRO, device: { entitlement: PRO }, badgeAwards: [] });
       file.goals[0].targetYen = 1;
     }),
   );
   expect(app.select(selectIsPro)).toBe(false);
-  expect(app.book()).toMatchObject({
+  expect(app.userData()).toMatchObject({
     settings: { diagnosticsEnabled: false },
     goals: [{ status: 'achieved' }],
   });
-  expect(app.book().badgeAwards.map(({ badgeKey }) => badgeKey)).toEqual([
+  expect(app.userData().badgeAwards.map(({ badgeKey }) => badgeKey)).toEqual([
     'count-1',
     'streak-3',
     'total-10000',
@@ -134,18 +136,21 @@ test('deleting all keeps Pro and the opt-out, and an export brings the rest back
     data: { skips: history(20), entitlement: PRO, settings: { diagnosticsEnabled: false } },
   });
   await app.record(480, { note: 'あ'.repeat(59) + FAMILY });
-  const book = app.book();
-  await app.send(exportBackup());
-  await app.send(eraseEverything());
-  expect(app.book()).toMatchObject({ badgeAwards: [], settings: { diagnosticsEnabled: false } });
+  const userData = app.userData();
+  await app.dispatch(exportBackup());
+  await app.dispatch(eraseAllData());
+  expect(app.userData()).toMatchObject({
+    badgeAwards: [],
+    settings: { diagnosticsEnabled: false },
+  });
   expect(app.skips()).toEqual([]);
-  expect(app.install()).toEqual({ entitlement: PRO, lastExportAt: `${TODAY}T12:00:00` });
+  expect(app.device()).toEqual({ entitlement: PRO, lastExportAt: `${TODAY}T12:00:00` });
 
   const [{ name, text }] = app.world.shared;
   expect(name).toBe(`savings-backup-${TODAY}.json`);
   expect(Object.keys(JSON.parse(text))).toEqual(Object.keys(JSON.parse(clean)));
   await bringIn(app, text);
-  expect(app.book()).toEqual(book);
+  expect(app.userData()).toEqual(userData);
 });
 
 test('any reachable state survives export and import', async () => {
@@ -153,9 +158,9 @@ test('any reachable state survives export and import', async () => {
     fc.asyncProperty(actionLists, async (actions) => {
       const [app, other] = [await launch(), await launch()];
       for (const action of actions) await perform(app, action);
-      await app.send(exportBackup());
+      await app.dispatch(exportBackup());
       expect(await bringIn(other, app.world.shared[0].text)).toBeNull();
-      expect((await other.relaunch()).book()).toEqual(app.book());
+      expect((await other.relaunch()).userData()).toEqual(app.userData());
     }),
     { numRuns: 60 },
   );
@@ -182,12 +187,12 @@ test('a mangled file imports to a valid state, or is refused with the data uncha
   await fc.assert(
     fc.asyncProperty(fc.oneof(splice, replaceField), async (content) => {
       const app = await launch({ data: { skips: history(3, { days: 3 }) } });
-      const before = app.book();
+      const before = app.userData();
       const refused = (await bringIn(app, content)) !== null;
       outcomes.add(refused);
-      expect(app.book() === before).toBe(refused);
+      expect(app.userData() === before).toBe(refused);
       expectSound(app);
-      expect((await app.relaunch()).book()).toEqual(app.book());
+      expect((await app.relaunch()).userData()).toEqual(app.userData());
     }),
     { numRuns: 400 },
   );

@@ -1,31 +1,31 @@
-import { readBackup, type BackupReading } from '@/lib/domain/backup/read';
+import { readBackup, type BackupResult } from '@/lib/domain/backup/read';
 import { backupText } from '@/lib/domain/backup/write';
-import { freshBook, settle } from '@/lib/domain/book';
 import { dayOf } from '@/lib/domain/days';
-import { LIMITS, type Book } from '@/lib/domain/model';
+import { LIMITS, type UserData } from '@/lib/domain/model';
 import { summariseAll } from '@/lib/domain/totals';
+import { initialUserData, updateGoalsAndBadges } from '@/lib/domain/userData';
 
-import { bookEvents } from '../bookSlice';
-import { installChanged } from '../installSlice';
+import { deviceChanged } from '../deviceSlice';
 import type { Notice } from '../notices';
-import { selectBook } from '../selectors';
+import { selectUserData } from '../selectors';
 import { toastShown } from '../sessionSlice';
 import { salvage } from '../storage/salvage';
-import type { Thunk } from '../types';
+import type { AppThunk } from '../types';
+import { userDataActions } from '../userDataSlice';
 
-import { commit, type Change } from './commit';
-import { openSaved } from './lifecycle';
+import { commit, type WriteThunk } from './commit';
+import { loadPersistedState } from './lifecycle';
 import { track } from './track';
 
-const shareBook =
-  (label: string, read: () => Promise<{ book: Book; extras?: object }>): Change =>
+const shareBackupFile =
+  (label: string, read: () => Promise<{ userData: UserData; extras?: object }>): WriteThunk =>
   async (_, __, { clock, openFiles }) => {
     try {
-      const { book, extras } = await read();
+      const { userData, extras } = await read();
       const { instant, wallTime } = clock.now();
       await openFiles().shareJson(
         `savings-${label}-${dayOf(wallTime)}.json`,
-        backupText(book, instant, extras),
+        backupText(userData, instant, extras),
       );
       return null;
     } catch {
@@ -34,58 +34,58 @@ const shareBook =
   };
 
 export const exportBackup =
-  (): Change =>
+  (): WriteThunk =>
   async (dispatch, getState, { persistence }) => {
     // In turn, so that the file never holds a change that is then taken back.
-    const read = () => persistence.inTurn(async () => ({ book: selectBook(getState()) }));
-    const problem = await dispatch(shareBook('backup', read));
-    if (problem) return problem;
+    const read = () => persistence.enqueue(async () => ({ userData: selectUserData(getState()) }));
+    const error = await dispatch(shareBackupFile('backup', read));
+    if (error) return error;
     dispatch(track('backup', { step: 'exported' }));
     // The file is out, so failing to note the time is no failure of the export.
-    await dispatch(commit((_, now) => ({ event: installChanged({ lastExportAt: now.wallTime }) })));
+    await dispatch(commit((_, now) => ({ event: deviceChanged({ lastExportAt: now.wallTime }) })));
     return null;
   };
 
 /** What a rescue file would hold, so that a partial one is never taken for the whole. */
 export const surveyRescue =
-  (): Thunk<Promise<{ count: number; isWhole: boolean }>> =>
+  (): AppThunk<Promise<{ count: number; isWhole: boolean }>> =>
   (_, __, { storage }) =>
     salvage(storage).then(
-      ({ book, isWhole }) => ({ count: summariseAll(book.ledger).count, isWhole }),
+      ({ userData, isWhole }) => ({ count: summariseAll(userData.ledger).count, isWhole }),
       () => ({ count: 0, isWhole: false }),
     );
 
 export const exportRescue =
-  (): Change =>
+  (): WriteThunk =>
   (dispatch, _, { storage }) =>
     dispatch(
-      shareBook('rescue', async () => {
-        const { book, raw } = await salvage(storage);
-        return { book, extras: { raw } };
+      shareBackupFile('rescue', async () => {
+        const { userData, raw } = await salvage(storage);
+        return { userData, extras: { raw } };
       }),
     );
 
 /** Null when the user picks nothing. Changes no data. */
 export const pickBackup =
-  (): Thunk<Promise<BackupReading | null>> =>
+  (): AppThunk<Promise<BackupResult | null>> =>
   async (dispatch, _, { openFiles }) => {
-    let reading: BackupReading;
+    let reading: BackupResult;
     try {
       const file = await openFiles().pick();
       if (!file) return null;
       reading =
         file.size > LIMITS.backupBytes
-          ? { refusal: { cause: 'tooLarge' } }
+          ? { importError: { cause: 'tooLarge' } }
           : readBackup(await file.read());
     } catch {
-      reading = { refusal: { cause: 'unreadable' } };
+      reading = { importError: { cause: 'unreadable' } };
     }
-    if (reading.refusal) dispatch(track('backup', { step: 'refused' }));
+    if (reading.importError) dispatch(track('backup', { step: 'refused' }));
     return reading;
   };
 
 /** Diagnostics stay off if either side has them off. */
-const keepingOptOut = (next: Book, old: Book): Book => ({
+const keepOptOut = (next: UserData, old: UserData): UserData => ({
   ...next,
   settings: {
     ...next.settings,
@@ -94,17 +94,17 @@ const keepingOptOut = (next: Book, old: Book): Book => ({
 });
 
 const overwriteDamaged =
-  (next: Book, notice: Notice): Change =>
-  (dispatch, _, { storage, vault, persistence, clock }) =>
-    persistence.inTurn(async () => {
+  (next: UserData, notice: Notice): WriteThunk =>
+  (dispatch, _, { storage, storageEngine, persistence, clock }) =>
+    persistence.enqueue(async () => {
       try {
         const old = await salvage(storage);
-        const saved = {
-          book: settle(keepingOptOut(next, old.book), clock.now()),
-          install: old.install,
+        const persisted = {
+          userData: updateGoalsAndBadges(keepOptOut(next, old.userData), clock.now()),
+          device: old.device,
         };
-        await vault.overwrite(saved);
-        await dispatch(openSaved(() => persistence.restore(saved)));
+        await storageEngine.overwrite(persisted);
+        await dispatch(loadPersistedState(() => persistence.restore(persisted)));
       } catch {
         return 'writeFailed';
       }
@@ -112,26 +112,30 @@ const overwriteDamaged =
       return null;
     });
 
-const replaceBook =
-  (next: Book, notice: Notice): Change =>
+const replaceUserData =
+  (next: UserData, notice: Notice): WriteThunk =>
   (dispatch, getState) =>
     dispatch(
       getState().session.phase === 'ready'
         ? commit((state, now) => ({
-            event: bookEvents.bookReplaced({ book: keepingOptOut(next, selectBook(state)), now }),
+            event: userDataActions.userDataReplaced({
+              userData: keepOptOut(next, selectUserData(state)),
+              now,
+            }),
             notice,
           }))
         : overwriteDamaged(next, notice),
     );
 
 export const importBackup =
-  (book: Book): Change =>
+  (userData: UserData): WriteThunk =>
   async (dispatch) => {
-    const problem = await dispatch(
-      replaceBook(book, { kind: 'imported', count: summariseAll(book.ledger).count }),
+    const error = await dispatch(
+      replaceUserData(userData, { kind: 'imported', count: summariseAll(userData.ledger).count }),
     );
-    if (!problem) dispatch(track('backup', { step: 'imported' }));
-    return problem;
+    if (!error) dispatch(track('backup', { step: 'imported' }));
+    return error;
   };
 
-export const eraseEverything = (): Change => replaceBook(freshBook(), { kind: 'erased' });
+export const eraseAllData = (): WriteThunk =>
+  replaceUserData(initialUserData(), { kind: 'erased' });

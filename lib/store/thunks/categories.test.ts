@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { refOf } from '@/lib/domain/ledger';
-import { summariseAll } from '@/lib/domain/totals';
+import { summariseAll, tallyByCategory } from '@/lib/domain/totals';
 import { actionLists, expectSound, perform } from '@/test/actions';
 import { FAMILY, history, skipOn, TODAY, withOwnCategories } from '@/test/samples';
 import { launch } from '@/test/storeKit';
@@ -16,27 +16,27 @@ const skips = [
   skipOn('2027-01-02', 520),
   skipOn(TODAY, 200, { categoryId: 'snacks' }),
 ];
-const add = (app, name) => app.send(addCategory({ name, iconKey: 'taxi', colorKey: 'green' }));
-const order = (app) => app.book().categories.map(({ id }) => id);
+const add = (app, name) => app.dispatch(addCategory({ name, iconKey: 'taxi', colorKey: 'green' }));
+const order = (app) => app.userData().categories.map(({ id }) => id);
 
 test('deleting moves the records and the last-used mark, and Undo puts all of it back', async () => {
   const app = await launch({ data: { skips, settings: { lastCategoryId: 'cafe' } } });
-  const [book, totals] = [app.book(), app.select(selectTotals)];
-  await app.send(mergeCategory('cafe', 'snacks'));
-  expect([...summariseAll(app.book().ledger).byCategory]).toEqual([
+  const [userData, totals] = [app.userData(), app.select(selectTotals)];
+  await app.dispatch(mergeCategory('cafe', 'snacks'));
+  expect([...tallyByCategory(summariseAll(app.userData().ledger))]).toEqual([
     ['snacks', { yen: 1200, count: 3 }],
   ]);
   expect(app.select(selectTotals)).toEqual(totals);
-  expect(app.book().settings.lastCategoryId).toBe('snacks');
+  expect(app.userData().settings.lastCategoryId).toBe('snacks');
   await app.undo('merged');
-  expect((await app.relaunch()).book()).toEqual(book);
+  expect((await app.relaunch()).userData()).toEqual(userData);
 });
 
 test('a record restored after its category is gone follows the others, with its id and dates', async () => {
   const app = await launch({ data: { skips } });
-  await app.send(deleteSkip(refOf(skips[0])));
-  await app.send(mergeCategory('cafe', 'snacks'));
-  await app.send(mergeCategory('snacks', 'shopping'));
+  await app.dispatch(deleteSkip(refOf(skips[0])));
+  await app.dispatch(mergeCategory('cafe', 'snacks'));
+  await app.dispatch(mergeCategory('snacks', 'shopping'));
   await app.undo('deleted');
   expect(app.skips()[0]).toEqual({ ...skips[0], categoryId: 'shopping' });
 });
@@ -49,16 +49,16 @@ test.each([
   ['ｶﾌｪ', 'nameTaken'],
   ['ＳＮＡＣＫＳ', 'nameTakenByHidden'],
   [FAMILY.repeat(20), null],
-])('the name %p gives %s', async (name, problem) => {
+])('the name %p gives %s', async (name, error) => {
   const app = await launch();
-  await app.send(editCategory('snacks', { hidden: true }));
-  expect(await add(app, name)).toBe(problem);
+  await app.dispatch(editCategory('snacks', { hidden: true }));
+  expect(await add(app, name)).toBe(error);
 });
 
 test('the hundredth category is the last', async () => {
   const app = await launch({ data: { categories: withOwnCategories(92) } });
   expect([await add(app, 'A'), await add(app, 'B')]).toEqual([null, 'tooManyCategories']);
-  expect(await app.send(editCategory('cafe', { name: 'Coffee' }))).toBeNull();
+  expect(await app.dispatch(editCategory('cafe', { name: 'Coffee' }))).toBeNull();
 });
 
 test('the last visible category can be neither hidden nor deleted', async () => {
@@ -67,14 +67,14 @@ test('the last visible category can be neither hidden nor deleted', async () => 
     hidden: category.id !== 'cafe',
   }));
   const app = await launch({ data: { categories } });
-  expect(await app.send(editCategory('cafe', { hidden: true }))).toBe('lastVisible');
-  expect(await app.send(mergeCategory('cafe', 'snacks'))).toBe('lastVisible');
+  expect(await app.dispatch(editCategory('cafe', { hidden: true }))).toBe('lastVisible');
+  expect(await app.dispatch(mergeCategory('cafe', 'snacks'))).toBe('lastVisible');
 });
 
 test('a move counts only visible places', async () => {
   const app = await launch();
-  await app.send(editCategory('cafe', { hidden: true }));
-  await app.send(moveCategory('eating-out', 0));
+  await app.dispatch(editCategory('cafe', { hidden: true }));
+  await app.dispatch(moveCategory('eating-out', 0));
   expect(order(await app.relaunch()).slice(0, 4)).toEqual([
     'eating-out',
     'cafe',
@@ -93,7 +93,7 @@ test('no sequence of actions changes a total wrongly, orphans a record or leaves
         expect(app.select(selectTotals).all).toBe(expected);
         expectSound(app);
       }
-      expect((await app.relaunch()).book()).toEqual(app.book());
+      expect((await app.relaunch()).userData()).toEqual(app.userData());
     }),
   );
 });

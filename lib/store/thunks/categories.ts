@@ -1,22 +1,22 @@
-import { categoryFault, isLastVisible, type CategoryFields } from '@/lib/domain/categories';
+import { validateCategory, isLastVisible, type CategoryFields } from '@/lib/domain/categories';
 import { allSkips } from '@/lib/domain/ledger';
 import { builtInNames } from '@/lib/i18n/builtInNames';
 
-import { bookEvents } from '../bookSlice';
-import { selectBook, selectCategories, selectCategory } from '../selectors';
+import { selectUserData, selectCategories, selectCategory } from '../selectors';
 import type { RootState } from '../types';
+import { userDataActions } from '../userDataSlice';
 
-import { commit, type Change } from './commit';
+import { commit, type WriteThunk } from './commit';
 
 export const checkCategory = (state: RootState, category: { id?: string; name: string }) =>
-  categoryFault(selectCategories(state), category, builtInNames);
+  validateCategory(selectCategories(state), category, builtInNames);
 
 /** With `onAdded` the caller shows the new category itself, and there is no toast. */
 export const addCategory =
-  (fields: CategoryFields, onAdded?: (id: string) => void): Change =>
+  (fields: CategoryFields, onAdded?: (id: string) => void): WriteThunk =>
   async (dispatch, _, { newId }) => {
     const id = newId();
-    const problem = await dispatch(
+    const error = await dispatch(
       commit((state, now) => {
         const sortOrder = selectCategories(state).length;
         const category = {
@@ -27,7 +27,7 @@ export const addCategory =
           isBuiltIn: false,
           hidden: false,
         };
-        const event = bookEvents.categorySaved({ category, now });
+        const event = userDataActions.categorySaved({ category, now });
         return (
           checkCategory(state, category) ?? {
             event,
@@ -36,35 +36,35 @@ export const addCategory =
         );
       }),
     );
-    if (!problem) onAdded?.(id);
-    return problem;
+    if (!error) onAdded?.(id);
+    return error;
   };
 
 export const editCategory = (
   id: string,
   changes: Partial<CategoryFields & { hidden: boolean }>,
-): Change =>
+): WriteThunk =>
   commit((state, now) => {
     const old = selectCategory(state, id);
     if (!old) return 'gone';
     const category = { ...old, ...changes, name: (changes.name ?? old.name).trim() };
     if (category.hidden && isLastVisible(selectCategories(state), id)) return 'lastVisible';
-    const fault = category.name === old.name ? null : checkCategory(state, category);
+    const error = category.name === old.name ? null : checkCategory(state, category);
     return (
-      fault ?? {
-        event: bookEvents.categorySaved({ category, now }),
+      error ?? {
+        event: userDataActions.categorySaved({ category, now }),
         notice: { kind: 'categorySaved' },
       }
     );
   });
 
-export const moveCategory = (id: string, place: number): Change =>
-  commit((_, now) => ({ event: bookEvents.categoryPlaced({ id, place, now }) }));
+export const moveCategory = (id: string, place: number): WriteThunk =>
+  commit((_, now) => ({ event: userDataActions.categoryReordered({ id, place, now }) }));
 
 /** Deletes a category. Its records, if it has any, move to `intoId`. */
-export const mergeCategory = (id: string, intoId: string): Change =>
+export const mergeCategory = (id: string, intoId: string): WriteThunk =>
   commit((state, now) => {
-    const { ledger, categories, settings } = selectBook(state);
+    const { ledger, categories, settings } = selectUserData(state);
     const category = selectCategory(state, id);
     if (isLastVisible(categories, id)) return 'lastVisible';
     if (!category || id === intoId || !selectCategory(state, intoId)) return 'gone';
@@ -74,5 +74,8 @@ export const mergeCategory = (id: string, intoId: string): Change =>
         .map((skip) => skip.id),
     );
     const merge = { category, intoId, movedIds, wasLastUsed: settings.lastCategoryId === id };
-    return { event: bookEvents.categoryMerged({ merge, now }), notice: { kind: 'merged', merge } };
+    return {
+      event: userDataActions.categoryMerged({ merge, now }),
+      notice: { kind: 'merged', merge },
+    };
   });

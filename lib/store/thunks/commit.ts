@@ -2,61 +2,63 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { Moment } from '@/lib/domain/days';
 
-import type { Notice, Problem } from '../notices';
+import type { Notice, ErrorCode } from '../notices';
 import { phaseChanged, toastShown } from '../sessionSlice';
-import { StorageFault, type Saved } from '../storage/format';
-import { ChangedElsewhere } from '../storage/vault';
-import type { RootState, Thunk } from '../types';
+import { StorageError, type PersistedState } from '../storage/format';
+import { ConflictError } from '../storage/storageEngine';
+import type { RootState, AppThunk } from '../types';
 
-import { readClock, reloadSaved } from './lifecycle';
+import { refreshToday, reloadPersistedState } from './lifecycle';
 import { track } from './track';
 
 /** Resolves to null once the change is durable, or to the reason that nothing changed. */
-export type Change = Thunk<Promise<Problem | null>>;
+export type WriteThunk = AppThunk<Promise<ErrorCode | null>>;
 
 /** Decides on the state as it is when the change's turn comes. Null means there is nothing to do. */
 type Decide = (
   state: RootState,
   now: Moment,
   newId: () => string,
-) => { event: UnknownAction; notice?: Notice } | Problem | null;
+) => { event: UnknownAction; notice?: Notice } | ErrorCode | null;
 
-const takeBack =
-  (before: Saved, error: unknown): Thunk<Promise<Problem>> =>
+const rollBack =
+  (before: PersistedState, error: unknown): AppThunk<Promise<ErrorCode>> =>
   async (dispatch, _, { persistence }) => {
     await persistence.restore(before);
-    if (error instanceof ChangedElsewhere) {
-      await dispatch(reloadSaved());
+    if (error instanceof ConflictError) {
+      await dispatch(reloadPersistedState());
       return 'changedElsewhere';
     }
     dispatch(
       track('storageFault', {
-        reason: error instanceof StorageFault ? error.reason : 'writeFailed',
+        reason: error instanceof StorageError ? error.reason : 'writeFailed',
       }),
     );
-    if (error instanceof StorageFault) dispatch(phaseChanged(error.reason));
+    if (error instanceof StorageError) dispatch(phaseChanged(error.reason));
     return 'writeFailed';
   };
 
 /** The one way that stored state changes. */
 export const commit =
-  (decide: Decide): Change =>
+  (decide: Decide): WriteThunk =>
   (dispatch, getState, { persistence, clock, newId }) =>
-    persistence.inTurn(async () => {
+    persistence.enqueue(async () => {
       if (getState().session.phase !== 'ready') return 'writeFailed';
-      dispatch(readClock());
-      const before = getState().saved;
+      dispatch(refreshToday());
+      const before = getState().persisted;
       const decision = decide(getState(), clock.now(), newId);
       if (decision === null || typeof decision === 'string') return decision;
 
       try {
         await persistence.write(decision.event);
       } catch (error) {
-        return dispatch(takeBack(before, error));
+        return dispatch(rollBack(before, error));
       }
 
       const { notice } = decision;
-      const earned = getState().saved.book.badgeAwards.slice(before.book.badgeAwards.length);
+      const earned = getState().persisted.userData.badgeAwards.slice(
+        before.userData.badgeAwards.length,
+      );
       const badges = notice?.kind === 'imported' ? [] : earned.map(({ badgeKey }) => badgeKey);
       if (notice || badges.length)
         dispatch(toastShown({ notice: notice ?? { kind: 'badges' }, badges }));
@@ -64,10 +66,10 @@ export const commit =
     });
 
 /** For a change made outside a form, whose failure has nowhere to show but a toast. */
-export const orToast =
-  (change: Change): Change =>
+export const withErrorToast =
+  (change: WriteThunk): WriteThunk =>
   async (dispatch) => {
-    const problem = await dispatch(change);
-    if (problem) dispatch(toastShown({ notice: { kind: 'problem', problem } }));
-    return problem;
+    const error = await dispatch(change);
+    if (error) dispatch(toastShown({ notice: { kind: 'error', error } }));
+    return error;
   };

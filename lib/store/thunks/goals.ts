@@ -2,13 +2,13 @@ import type { GoalFields } from '@/lib/domain/goals';
 import { LIMITS } from '@/lib/domain/model';
 import { goalSchema } from '@/lib/domain/schema';
 
-import { bookEvents } from '../bookSlice';
 import { selectGoal, selectGoals } from '../selectors';
+import { userDataActions } from '../userDataSlice';
 
-import { commit, type Change } from './commit';
+import { commit, type WriteThunk } from './commit';
 
 /** Edits the goal with this id, or adds one. */
-export const saveGoal = (fields: GoalFields, id?: string): Change =>
+export const saveGoal = (fields: GoalFields, id?: string): WriteThunk =>
   commit((state, now, newId) => {
     if (!id && selectGoals(state).length >= LIMITS.goals) return 'tooManyGoals';
     const base = id
@@ -17,16 +17,16 @@ export const saveGoal = (fields: GoalFields, id?: string): Change =>
     if (!base) return 'gone';
     const goal = goalSchema.safeParse({ ...base, ...fields }).data;
     return goal
-      ? { event: bookEvents.goalSaved({ goal, now }), notice: { kind: 'goalSaved' } }
+      ? { event: userDataActions.goalSaved({ goal, now }), notice: { kind: 'goalSaved' } }
       : 'invalid';
   });
 
-export const setGoalArchived = (id: string, archived: boolean): Change =>
+export const setGoalArchived = (id: string, archived: boolean): WriteThunk =>
   commit((state, now) => {
     const goal = selectGoal(state, id);
     if (!goal) return 'gone';
     return {
-      event: bookEvents.goalSaved({
+      event: userDataActions.goalSaved({
         goal: { ...goal, status: archived ? 'archived' : 'active' },
         now,
       }),

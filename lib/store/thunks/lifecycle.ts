@@ -1,37 +1,31 @@
-import { dayOf } from '@/lib/domain/days';
+import { dayOf, secondsLeftInDay } from '@/lib/domain/days';
 
-import { dayRead, phaseChanged } from '../sessionSlice';
-import { StorageFault } from '../storage/format';
-import type { Thunk } from '../types';
-
-const SECONDS_IN_A_DAY = 86_400;
+import { todayChanged, phaseChanged } from '../sessionSlice';
+import { StorageError } from '../storage/format';
+import type { AppThunk } from '../types';
 
 /** Re-reads today, and returns the milliseconds left in it by the wall clock. */
-export const readClock =
-  (): Thunk<number> =>
+export const refreshToday =
+  (): AppThunk<number> =>
   (dispatch, _, { clock }) => {
     const { wallTime } = clock.now();
-    dispatch(dayRead(dayOf(wallTime)));
-    const elapsed = wallTime
-      .slice(11)
-      .split(':')
-      .reduce((seconds, part) => seconds * 60 + Number(part), 0);
-    return (SECONDS_IN_A_DAY - elapsed) * 1000;
+    dispatch(todayChanged(dayOf(wallTime)));
+    return secondsLeftInDay(wallTime) * 1000;
   };
 
 /** Runs a load, and moves on to the app or to recovery. */
-export const openSaved =
-  (load: () => Promise<void>): Thunk<Promise<void>> =>
+export const loadPersistedState =
+  (load: () => Promise<void>): AppThunk<Promise<void>> =>
   async (dispatch) => {
     try {
       await load();
       dispatch(phaseChanged('ready'));
     } catch (error) {
-      dispatch(phaseChanged(error instanceof StorageFault ? error.reason : 'unreadable'));
+      dispatch(phaseChanged(error instanceof StorageError ? error.reason : 'unreadable'));
     }
   };
 
-export const reloadSaved =
-  (): Thunk<Promise<void>> =>
-  (dispatch, _, { vault, persistence }) =>
-    dispatch(openSaved(async () => persistence.restore(await vault.load())));
+export const reloadPersistedState =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, _, { storageEngine, persistence }) =>
+    dispatch(loadPersistedState(async () => persistence.restore(await storageEngine.load())));

@@ -8,7 +8,7 @@ import { changeSettings } from './settings';
 
 async function withStore(data) {
   const app = await launch({ data });
-  app.send(billingKind());
+  app.dispatch(billingKind());
   return { app, store: app.world.billing };
 }
 
@@ -23,17 +23,17 @@ test.each([
 ])('buying with %j', async (call, outcome, isPro) => {
   const { app, store } = await withStore();
   store.onNextCall(call);
-  expect(await app.send(buyPro())).toBe(outcome);
+  expect(await app.dispatch(buyPro())).toBe(outcome);
   expect((await app.relaunch()).select(selectIsPro)).toBe(isPro);
 });
 
 test('Restore brings Pro to a fresh install, or says there is none', async () => {
   const { app, store } = await withStore();
-  expect(await app.send(restorePro())).toBe('nothing');
+  expect(await app.dispatch(restorePro())).toBe('nothing');
   store.isPro = true;
-  expect(await app.send(restorePro())).toBe('restored');
-  await app.send(checkEntitlement());
-  expect(app.install().entitlement).toMatchObject({ isPro: true, source: 'restore' });
+  expect(await app.dispatch(restorePro())).toBe('restored');
+  await app.dispatch(checkEntitlement());
+  expect(app.device().entitlement).toMatchObject({ isPro: true, source: 'restore' });
 });
 
 test('only a store that answers takes Pro away, and the choices stay', async () => {
@@ -41,26 +41,26 @@ test('only a store that answers takes Pro away, and the choices stay', async () 
   store.isPro = false;
 
   app.world.online = false;
-  await app.send(checkEntitlement());
+  await app.dispatch(checkEntitlement());
   app.world.online = true;
   store.onNextCall({ throws: true });
-  await app.send(checkEntitlement());
+  await app.dispatch(checkEntitlement());
   jest.useFakeTimers();
   store.onNextCall({ delayMs: 20_000 });
-  await Promise.all([app.send(checkEntitlement()), jest.advanceTimersByTimeAsync(21_000)]);
-  expect(app.install().entitlement).toEqual(PRO);
+  await Promise.all([app.dispatch(checkEntitlement()), jest.advanceTimersByTimeAsync(21_000)]);
+  expect(app.device().entitlement).toEqual(PRO);
 
-  await app.send(checkEntitlement());
+  await app.dispatch(checkEntitlement());
   expect(app.select(selectIsPro)).toBe(false);
-  expect(app.book().settings.themeColor).toBe('pink');
+  expect(app.userData().settings.themeColor).toBe('pink');
 });
 
 test('a "no" asked for before a purchase does not undo it', async () => {
   const { app, store } = await withStore();
   let answer;
   store.getEntitlement = () => new Promise((resolve) => (answer = resolve));
-  const checking = app.send(checkEntitlement());
-  await app.send(buyPro());
+  const checking = app.dispatch(checkEntitlement());
+  await app.dispatch(buyPro());
   answer(null);
   await checking;
   expect(app.select(selectIsPro)).toBe(true);
@@ -71,7 +71,7 @@ test('diagnostics carry no user data, are bounded, and stop on opt-out', async (
   for (let count = 0; count < 101; count++) await app.record(480, { note: 'private' });
   const events = Array(100).fill({ name: 'recorded', props: { via: 'sheet' } });
   expect(app.diagnostics.events).toEqual(events);
-  await app.send(changeSettings({ diagnosticsEnabled: false }));
-  await app.send(buyPro());
+  await app.dispatch(changeSettings({ diagnosticsEnabled: false }));
+  await app.dispatch(buyPro());
   expect(app.diagnostics.events).toEqual(events);
 });

@@ -1,4 +1,4 @@
-import { dayOf } from '@/lib/domain/days';
+import { isSameUtcDay } from '@/lib/domain/days';
 import type { Entitlement } from '@/lib/domain/model';
 import {
   PRO_PRODUCT_ID,
@@ -8,15 +8,15 @@ import {
   type PurchaseOutcome,
 } from '@/lib/platform/billing/billing';
 
-import { installChanged } from '../installSlice';
-import type { RootState, Thunk } from '../types';
+import { deviceChanged } from '../deviceSlice';
+import type { RootState, AppThunk } from '../types';
 
-import { commit, type Change } from './commit';
+import { commit, type WriteThunk } from './commit';
 import { track } from './track';
 
 const CHECK_TIMEOUT_MS = 15_000;
 
-const cached = (state: RootState) => state.saved.install.entitlement;
+const cached = (state: RootState) => state.persisted.device.entitlement;
 
 function unlessSlow<Result>(answer: Promise<Result>): Promise<Result> {
   let timer: ReturnType<typeof setTimeout>;
@@ -28,7 +28,7 @@ function unlessSlow<Result>(answer: Promise<Result>): Promise<Result> {
 
 /** Resolves to undefined when the store gives no answer: absent, offline or failing. */
 const askStore =
-  <Result>(ask: (billing: Billing) => Promise<Result>): Thunk<Promise<Result | undefined>> =>
+  <Result>(ask: (billing: Billing) => Promise<Result>): AppThunk<Promise<Result | undefined>> =>
   async (_, __, { billing, isOnline }) => {
     try {
       const store = billing();
@@ -39,38 +39,38 @@ const askStore =
   };
 
 /** `askedOn` is the cache when the question was put. A "no" from before a purchase is stale. */
-const cacheAnswer = (ownership: Ownership | null, askedOn: Entitlement | null): Change =>
+const cacheAnswer = (ownership: Ownership | null, askedOn: Entitlement | null): WriteThunk =>
   commit((state, now) => {
     const old = cached(state);
     const verifiedAt = now.instant;
     if (!ownership) {
       if (!old?.isPro || old !== askedOn) return null;
-      return { event: installChanged({ entitlement: { ...old, isPro: false, verifiedAt } }) };
+      return { event: deviceChanged({ entitlement: { ...old, isPro: false, verifiedAt } }) };
     }
     // A routine check cannot tell a restore from a purchase, and needs no more than a write a day.
     const source =
       ownership.source === 'purchase' && old?.isPro && old.source === 'restore'
         ? 'restore'
         : ownership.source;
-    if (old?.isPro && old.source === source && dayOf(old.verifiedAt) === dayOf(verifiedAt))
+    if (old?.isPro && old.source === source && isSameUtcDay(old.verifiedAt, verifiedAt))
       return null;
     return {
-      event: installChanged({ entitlement: { ...ownership, source, isPro: true, verifiedAt } }),
+      event: deviceChanged({ entitlement: { ...ownership, source, isPro: true, verifiedAt } }),
     };
   });
 
 export const billingKind =
-  (): Thunk<Billing['kind'] | undefined> =>
+  (): AppThunk<Billing['kind'] | undefined> =>
   (_, __, { billing }) =>
     billing()?.kind;
 
-export const fetchProduct = (): Thunk<Promise<Product | undefined>> =>
+export const fetchProduct = (): AppThunk<Promise<Product | undefined>> =>
   askStore((billing) => unlessSlow(billing.getProduct()));
 
 const askOwnership =
   (
     ask: (billing: Billing) => Promise<Ownership | null>,
-  ): Thunk<Promise<'restored' | 'nothing' | 'error'>> =>
+  ): AppThunk<Promise<'restored' | 'nothing' | 'error'>> =>
   async (dispatch, getState) => {
     const askedOn = cached(getState());
     const ownership = await dispatch(askStore(ask));
@@ -85,12 +85,12 @@ export const checkEntitlement = () =>
 // No time limit: the store may be waiting for the user to sign in.
 export const restorePro = () => askOwnership((billing) => billing.restore());
 
-export const buyPro = (): Thunk<Promise<PurchaseOutcome>> => async (dispatch) => {
+export const buyPro = (): AppThunk<Promise<PurchaseOutcome>> => async (dispatch) => {
   const outcome = (await dispatch(askStore((billing) => billing.purchase()))) ?? 'error';
   dispatch(track('purchase', { outcome }));
   if (outcome !== 'purchased') return outcome;
-  const problem = await dispatch(
+  const error = await dispatch(
     cacheAnswer({ source: 'purchase', productId: PRO_PRODUCT_ID }, null),
   );
-  return problem ? 'error' : 'purchased';
+  return error ? 'error' : 'purchased';
 };

@@ -1,17 +1,17 @@
 import type { Settings } from '@/lib/domain/model';
 import { settingsSchema } from '@/lib/domain/schema';
 
-import { bookEvents } from '../bookSlice';
 import type { Notice } from '../notices';
 import { selectSettings } from '../selectors';
+import { userDataActions } from '../userDataSlice';
 
-import { commit, orToast, type Change } from './commit';
+import { commit, withErrorToast, type WriteThunk } from './commit';
 
-export const changeSettings = (changes: Partial<Settings>, notice?: Notice): Change =>
-  orToast(
+export const changeSettings = (changes: Partial<Settings>, notice?: Notice): WriteThunk =>
+  withErrorToast(
     commit((state, now) =>
       settingsSchema.safeParse({ ...selectSettings(state), ...changes }).success
-        ? { event: bookEvents.settingsChanged({ changes, now }), notice }
+        ? { event: userDataActions.settingsChanged({ changes, now }), notice }
         : 'invalid',
     ),
   );

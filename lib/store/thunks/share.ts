@@ -1,9 +1,9 @@
 import type { View } from 'react-native';
 
-import type { Change } from './commit';
+import type { WriteThunk } from './commit';
 
 export const shareCard =
-  (card: View): Change =>
+  (card: View): WriteThunk =>
   (_, __, { openFiles }) =>
     openFiles()
       .sharePicture('savings-card.png', card)

@@ -1,0 +1,32 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { GUTTER } from '@/lib/theme/tokens';
+
+type Props = { children: ReactNode; inset?: number; centered?: boolean; ref?: Ref<ScrollView> };
+
+/** One line of chips that scrolls sideways, out to the edge of its container. */
+export function ChipRow({ children, inset = GUTTER, centered, ref }: Props) {
+  return (
+    <ScrollView
+      ref={ref}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.strip, { marginHorizontal: -inset }]}
+      contentContainerStyle={[
+        styles.chips,
+        centered && styles.centered,
+        { paddingHorizontal: inset },
+      ]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  chips: { alignItems: 'center', gap: 6 },
+  centered: { flexGrow: 1, justifyContent: 'center' },
+});
