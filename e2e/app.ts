@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
-import { seedStorage } from '@/test/browser';
+import { seedStorage, tap } from '@/test/browser';
 import { storedRows, TODAY } from '@/test/samples';
 import { serve } from '@/test/serve';
 
@@ -21,7 +21,7 @@ function drive(page, url) {
     },
     go: (path) => page.goto(url + path),
     async tap(...ids) {
-      for (const id of ids) await app.one(id).click();
+      for (const id of ids) await tap(app.one(id));
     },
     pad: (yen) => app.tap(...[...String(yen)].map((digit) => `pad-${digit}`)),
     async save() {

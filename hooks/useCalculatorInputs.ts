@@ -3,8 +3,9 @@ import { useEffect, useState } from 'react';
 
 import { TARGET_RULE } from '@/lib/domain/goals';
 import { AMOUNT_RULE, DEFAULT_YEARS, RATE_RULE, YEARS_RULE } from '@/lib/domain/growth';
+import { monthlyRate, type DailyRate } from '@/lib/domain/pace';
 import { parseNumber, type ParsedNumber } from '@/lib/domain/parseNumber';
-import { selectSettings } from '@/lib/store/selectors';
+import { selectPace, selectSettings } from '@/lib/store/selectors';
 
 import { useAppSelector } from './store';
 
@@ -25,9 +26,9 @@ export type CalculatorInput = {
   name: InputName;
   text: string;
   /** What results are computed from. It trails `text` by a pause in typing. */
-  read: ParsedNumber;
-  type: (text: string) => void;
-  choose: (value: number) => void;
+  parsed: ParsedNumber;
+  onChangeText: (text: string) => void;
+  setValue: (value: number) => void;
 };
 
 export function useCalculatorInputs(): Record<InputName, CalculatorInput> {
@@ -45,9 +46,9 @@ export function useCalculatorInputs(): Record<InputName, CalculatorInput> {
   const input = (name: InputName, example: string): CalculatorInput => ({
     name,
     text: typed[name] ?? example,
-    read: parseNumber(settled[name] ?? example, INPUT_RULES[name]),
-    type: (text) => setTyped((old) => ({ ...old, [name]: text })),
-    choose: (value) => {
+    parsed: parseNumber(settled[name] ?? example, INPUT_RULES[name]),
+    onChangeText: (text) => setTyped((old) => ({ ...old, [name]: text })),
+    setValue: (value) => {
       for (const set of [setTyped, setSettled]) set((old) => ({ ...old, [name]: String(value) }));
     },
   });
@@ -62,4 +63,11 @@ export function useCalculatorInputs(): Record<InputName, CalculatorInput> {
     target: input('target', '1,000,000'),
     monthly: input('monthly', ''),
   };
+}
+
+/** The typed monthly amount or, while that field is empty, the user's own pace. */
+export function useSavingRate({ parsed }: CalculatorInput): DailyRate | null {
+  const { rate } = useAppSelector(selectPace);
+  if (parsed.error === 'empty') return rate;
+  return parsed.value ? monthlyRate(parsed.value) : null;
 }

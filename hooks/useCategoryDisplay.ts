@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import { GENERIC_ICON, type IconKey } from '@/lib/domain/appearance';
-import { displayedIcon, translatableId } from '@/lib/domain/categories';
+import { displayedIcon, displayNames } from '@/lib/domain/categories';
+import { memoByIdentity, memoLast } from '@/lib/domain/memo';
 import type { Category } from '@/lib/domain/model';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectCategories, selectIsPro } from '@/lib/store/selectors';
@@ -10,12 +11,18 @@ import { usePalette } from '@/lib/theme/usePalette';
 
 import { useAppSelector } from './store';
 
-type CategoryDisplay = { name: string; icon: IconKey; color: string };
+export type CategoryDisplay = { name: string; icon: IconKey; color: string; hidden: boolean };
 
-export function categoryName(category: Category, t: TFunction): string {
-  const builtIn = translatableId(category);
-  return builtIn ? t(`builtIn.${builtIn}`) : category.name;
-}
+// Shared by every row of a list.
+const namesOf = memoByIdentity((categories: Category[]) =>
+  memoLast((t: TFunction) =>
+    displayNames(categories, (id) => t(`builtIn.${id}`), t('categories.unnamed')),
+  ),
+);
+
+/** For a category that is no longer in the list. */
+export const deletedCategoryName = (category: Category, t: TFunction): string =>
+  namesOf([category])(t).get(category.id) ?? '';
 
 /** How each category is shown in this language, mode and tier. */
 export function useCategoryDisplay(): (id: string) => CategoryDisplay {
@@ -23,13 +30,15 @@ export function useCategoryDisplay(): (id: string) => CategoryDisplay {
   const { dark, muted } = usePalette();
   const categories = useAppSelector(selectCategories);
   const isPro = useAppSelector(selectIsPro);
+
   return (id) => {
     const category = categories.find((each) => each.id === id);
-    if (!category) return { name: '', icon: GENERIC_ICON, color: muted };
+    if (!category) return { name: '', icon: GENERIC_ICON, color: muted, hidden: false };
     return {
-      name: categoryName(category, t),
+      name: namesOf(categories)(t).get(id) ?? '',
       icon: displayedIcon(category, isPro),
       color: categoryColor(category.colorKey, dark),
+      hidden: category.hidden,
     };
   };
 }

@@ -1,28 +1,42 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Product } from '@/lib/platform/billing/billing';
-import { billingKind, buyPro, fetchProduct, restorePro } from '@/lib/store/thunks/pro';
+import { getBillingKind } from '@/lib/platform/billing/openBilling';
+import { buyPro, fetchProduct, restorePro } from '@/lib/store/thunks/pro';
 
 import { useAppDispatch } from './store';
 
 type Step = 'price' | 'buy' | 'restore';
-type Status = { step: Step; result: 'running' | 'quiet' | 'pending' | 'nothing' | 'error' };
+
+type Status = {
+  running: Step | null;
+  /** `step` is what Retry runs. */
+  failure?: { step: Step; reason: 'offline' | 'notStored' | Step };
+  notice?: 'nothing';
+};
+
+function statusAfter(step: Step, outcome: string): Status {
+  if (outcome === 'offline') return { running: null, failure: { step, reason: outcome } };
+  // The store has the purchase already, so Retry only has to fetch it.
+  if (outcome === 'notStored')
+    return { running: null, failure: { step: 'restore', reason: outcome } };
+  if (outcome === 'error') return { running: null, failure: { step, reason: step } };
+  return { running: null, notice: outcome === 'nothing' ? outcome : undefined };
+}
 
 export function usePaywall() {
   const dispatch = useAppDispatch();
-  const [kind] = useState(() => dispatch(billingKind()));
+  const kind = getBillingKind();
   const [product, setProduct] = useState<Product>();
-  const [status, setStatus] = useState<Status>({
-    step: 'price',
-    result: kind ? 'running' : 'quiet',
-  });
-  const paying = useRef(false);
+  const [status, setStatus] = useState<Status>({ running: kind ? 'price' : null });
 
   const loadPrice = () =>
-    dispatch(fetchProduct()).then((found) => {
-      setProduct(found);
+    dispatch(fetchProduct()).then((answer) => {
+      if (typeof answer !== 'string') setProduct(answer);
       setStatus((old) =>
-        old.step === 'price' ? { step: 'price', result: found ? 'quiet' : 'error' } : old,
+        old.running === 'price'
+          ? statusAfter('price', typeof answer === 'string' ? answer : 'done')
+          : old,
       );
     });
 
@@ -32,17 +46,14 @@ export function usePaywall() {
   }, [kind]);
 
   async function run(step: Step) {
-    if (paying.current) return;
-    setStatus({ step, result: 'running' });
+    setStatus({ running: step });
     if (step === 'price') return loadPrice();
-    paying.current = true;
-    const outcome = await (step === 'buy' ? dispatch(buyPro()) : dispatch(restorePro()));
-    paying.current = false;
-    const needsWords = outcome === 'pending' || outcome === 'nothing' || outcome === 'error';
-    setStatus({ step, result: needsWords ? outcome : 'quiet' });
+    setStatus(
+      statusAfter(step, await (step === 'buy' ? dispatch(buyPro()) : dispatch(restorePro()))),
+    );
     // Buy needs a price, and the step that failed to get one is no longer on offer to retry.
     if (!product) await loadPrice();
   }
 
-  return { kind, product, status, run };
+  return { kind, product, ...status, run };
 }

@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { ErrorCode } from '@/lib/store/notices';
-import { toastShown } from '@/lib/store/sessionSlice';
 import type { WriteThunk } from '@/lib/store/thunks/commit';
+import { toastShown } from '@/lib/store/toastsSlice';
 
 import { useAppDispatch } from './store';
 

@@ -33,12 +33,14 @@ const RELEASE = { EXPO_PUBLIC_TEST_STORE: '0' };
 // Hermes's compiler ships for x64 Linux only.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
 
-const exportRelease = (platforms) =>
+async function exportRelease(platforms) {
   run(`npx expo export ${platforms} --output-dir dist ${bytecode}`, RELEASE);
+  await runInNode('scripts/privacyPage.ts', { args: 'dist' });
+}
 const exportPreview = () =>
   run('npx expo export --platform web --output-dir dist-preview', { EXPO_PUBLIC_TEST_STORE: '1' });
 
-async function runInNode(entry, nodeFlags = '') {
+async function runInNode(entry, { nodeFlags = '', args = passedOn } = {}) {
   const { build } = await import('esbuild');
   const outfile = `bench/.build/${entry.replace(/\W/g, '-')}.cjs`;
   await build({
@@ -49,7 +51,7 @@ async function runInNode(entry, nodeFlags = '') {
     external: ['@playwright/test'],
     define: { 'process.env.NODE_ENV': '"production"' },
   });
-  run(`node ${nodeFlags} ${outfile} ${passedOn}`);
+  run(`node ${nodeFlags} ${outfile} ${args}`);
 }
 
 const tasks = {
@@ -71,7 +73,7 @@ const tasks = {
   async 'test:e2e'() {
     await ensureChromium();
     exportPreview();
-    exportRelease('--platform web');
+    await exportRelease('--platform web');
     run(`npx playwright test ${passedOn}`);
   },
   async test() {
@@ -80,7 +82,7 @@ const tasks = {
   icons: () => run('node scripts/iconFont.mjs'),
   async bench() {
     await ensureChromium();
-    await runInNode('bench/store.ts', '--jitless --no-expose-wasm --expose-gc');
+    await runInNode('bench/store.ts', { nodeFlags: '--jitless --no-expose-wasm --expose-gc' });
     exportPreview();
     await runInNode('bench/browser.ts');
   },

@@ -65,7 +65,7 @@ export async function perform(app, { kind, a, b, yen, text: words }) {
   const { categories, goals } = app.userData();
   const [category, other] = [pick(categories, a), pick(categories, b)];
   const skip = pick(app.skips(), a);
-  const toast = pick(app.session().toasts, a);
+  const toast = pick(app.toasts(), a);
   const draft = {
     amountYen: yen,
     categoryId: other.id,

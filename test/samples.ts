@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { initialUserData, updateGoalsAndBadges } from '@/lib/domain/userData';
 import { shiftDay } from '@/lib/domain/days';
 import { ledgerOf } from '@/lib/domain/ledger';
+import { initialDeviceState, initialUserData, updateGoalsAndBadges } from '@/lib/domain/userData';
+import { withStorageLock } from '@/lib/platform/storageLock';
 import { createStorageEngine } from '@/lib/store/storage/storageEngine';
 
 import { fakeStorage } from './fakeStorage';
@@ -75,11 +76,11 @@ export function userDataOf({ skips = [], settings = {}, today = TODAY, ...detail
 }
 
 /** The rows that the app would have stored for this data. */
-export async function storedRows({ entitlement = null, ...data } = {}) {
+export async function storedRows({ entitlement = null, device = {}, ...data } = {}) {
   const storage = fakeStorage();
-  await createStorageEngine(storage, randomUUID).overwrite({
+  await createStorageEngine(storage, { newId: randomUUID, withStorageLock }).overwrite({
     userData: userDataOf(data),
-    device: { entitlement, lastExportAt: null },
+    device: { ...initialDeviceState(), entitlement, ...device },
   });
   return storage.rows;
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { allSkips } from '@/lib/domain/ledger';
 import { testBilling } from '@/lib/platform/billing/testBilling';
 import { localDiagnostics } from '@/lib/platform/diagnostics';
+import { withStorageLock } from '@/lib/platform/storageLock';
 import { createAppStore } from '@/lib/store/store';
 import { recordSkip } from '@/lib/store/thunks/skips';
 import { undo } from '@/lib/store/thunks/undo';
@@ -27,6 +28,7 @@ export async function launch({
       diagnostics,
       clock: { now: () => momentAt(world.now) },
       newId: randomUUID,
+      withStorageLock,
       isOnline: async () => world.online,
       openBilling: (cachedPro) => (world.billing = testBilling(cachedPro)),
       openFiles: () => ({
@@ -45,6 +47,7 @@ export async function launch({
     dispatch: store.dispatch,
     select: (selector) => selector(store.getState()),
     session: () => store.getState().session,
+    toasts: () => store.getState().toasts.shown,
     userData: () => store.getState().persisted.userData,
     device: () => store.getState().persisted.device,
     skips: () => allSkips(app.userData().ledger),
@@ -60,7 +63,7 @@ export async function launch({
         }),
       ),
     undo: (kind) =>
-      store.dispatch(undo(app.session().toasts.findLast(({ notice }) => notice.kind === kind).id)),
+      store.dispatch(undo(app.toasts().findLast(({ notice }) => notice.kind === kind).id)),
     pick: (content) => {
       const bytes = Uint8Array.from(Buffer.from(content));
       world.picked = { size: bytes.length, read: async () => bytes };

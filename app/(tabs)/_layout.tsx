@@ -1,20 +1,15 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { TabBar } from '@/components/shell/TabBar';
-import { Inert } from '@/components/ui/Inert';
-import { layout } from '@/components/ui/layout';
+import { TabScene } from '@/components/shell/TabScene';
 
 export default function TabsRoute() {
   return (
     <Tabs
-      tabBar={(props) => <TabBar {...props} />} // A browser keeps the other tabs drawn underneath, where a key could press their buttons unseen.
+      tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children, navigation, route }) => {
         const { routes, index } = navigation.getState();
-        return (
-          <Inert when={routes[index]?.key !== route.key} style={layout.fill}>
-            {children}
-          </Inert>
-        );
+        return <TabScene isHidden={routes[index]?.key !== route.key}>{children}</TabScene>;
       }}
       screenOptions={{ headerShown: false }}
     >

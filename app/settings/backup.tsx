@@ -1,1 +1,1 @@
-export { BackupScreen as default } from '@/components/settings/BackupScreen';
+export { BackupScreen as default } from '@/components/backup/BackupScreen';

@@ -7,21 +7,29 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { goBack, openShare } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/store';
-import { badgeRule } from '@/lib/domain/badges';
+import { badgeProgress, badgeRule } from '@/lib/domain/badges';
+import { localDayOf } from '@/lib/domain/days';
 import { BADGE_KEYS, type BadgeKey } from '@/lib/domain/model';
+import { formatYen, groupDigits } from '@/lib/domain/money';
 import { badgeText } from '@/lib/i18n/badgeText';
+import { formatDate } from '@/lib/i18n/dates';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { selectUserData } from '@/lib/store/selectors';
+import { selectToday, selectUserData } from '@/lib/store/selectors';
 import { categoryColor } from '@/lib/theme/palette';
 import { GAP } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
 import { BADGE_STYLES } from './badgeStyles';
 
-function BadgeTile({ badge, earned }: { badge: BadgeKey; earned: boolean }) {
+function BadgeTile({ badge }: { badge: BadgeKey }) {
   const { t } = useTranslation();
   const { dark, muted } = usePalette();
-  const { icon, colorKey } = BADGE_STYLES[badgeRule(badge).kind];
+  const userData = useAppSelector(selectUserData);
+  const { value } = badgeProgress(badge, userData, useAppSelector(selectToday));
+  const earned = userData.badgeAwards.find(({ badgeKey }) => badgeKey === badge);
+  const { kind, threshold } = badgeRule(badge);
+  const format = kind === 'total' ? formatYen : groupDigits;
+  const { icon, colorKey } = BADGE_STYLES[kind];
   const { title, rule } = badgeText(t, badge);
   return (
     <Card style={[styles.tile, !earned && styles.locked]}>
@@ -43,7 +51,9 @@ function BadgeTile({ badge, earned }: { badge: BadgeKey; earned: boolean }) {
           {rule}
         </Text>
         <Text variant="labelSmall" color={earned ? 'money' : 'muted'} centered>
-          {t(earned ? 'badges.earned' : 'badges.locked')}
+          {earned
+            ? t('badges.earned', { day: formatDate(t, localDayOf(earned.earnedAt), 'dayYear') })
+            : `${t('badges.locked')} · ${format(value)} / ${format(threshold)}`}
         </Text>
       </Touchable>
     </Card>
@@ -63,11 +73,7 @@ export function BadgeGrid() {
       </Text>
       <View style={styles.grid}>
         {BADGE_KEYS.map((badge) => (
-          <BadgeTile
-            key={badge}
-            badge={badge}
-            earned={awards.some(({ badgeKey }) => badgeKey === badge)}
-          />
+          <BadgeTile key={badge} badge={badge} />
         ))}
       </View>
     </Page>

@@ -1,28 +1,38 @@
 import type { ComponentProps } from 'react';
 
+import { AmountField } from '@/components/ui/AmountField';
 import { TextField } from '@/components/ui/TextField';
 import { INPUT_RULES, type CalculatorInput } from '@/hooks/useCalculatorInputs';
 import { numberErrorText } from '@/lib/i18n/numberErrorText';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-type Props = Pick<ComponentProps<typeof TextField>, 'right' | 'children' | 'placeholder'> & {
+type Props = Pick<
+  ComponentProps<typeof TextField>,
+  'right' | 'children' | 'placeholder' | 'onFocus' | 'testID'
+> & {
   input: CalculatorInput;
   optional?: boolean;
 };
 
-export function NumberField({ input: { name, text, read, type }, optional, ...rest }: Props) {
+export function NumberField({
+  input: { name, text, parsed, onChangeText },
+  optional,
+  ...rest
+}: Props) {
   const { t } = useTranslation();
   const rule = INPUT_RULES[name];
-  const error = optional && read.error === 'empty' ? undefined : read.error;
+  const error = optional && parsed.error === 'empty' ? undefined : parsed.error;
+  const Field = rule.unit === 'yen' ? AmountField : TextField;
+
   return (
-    <TextField
+    <Field
+      testID={`calc-${name}`}
       {...rest}
       selectTextOnFocus
-      testID={`calc-${name}`}
       label={t(`calculator.fields.${name}`)}
       inputMode={rule.decimals ? 'decimal' : 'numeric'}
       value={text}
-      onChangeText={type}
+      onChangeText={onChangeText}
       error={error && numberErrorText(t, error, rule)}
       errorId="calc-error"
     />

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CategoryFilter } from '@/components/categories/CategoryFilter';
 import { Button } from '@/components/ui/Button';
@@ -7,57 +7,97 @@ import { layout } from '@/components/ui/layout';
 import { SwitchItem } from '@/components/ui/ListItem';
 import { Text } from '@/components/ui/Text';
 import { openRecord } from '@/hooks/navigation';
-import { useAppDispatch } from '@/hooks/store';
-import type { Projection } from '@/hooks/useProjection';
+import type { Calculator } from '@/hooks/useCalculator';
+import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
+import { useDateText } from '@/hooks/useDateText';
+import { dayOf } from '@/lib/domain/days';
+import type { Skip } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
-import { PACE_NEEDS } from '@/lib/domain/pace';
+import { monthlyYenOf, PACE_RULES, type Pace } from '@/lib/domain/pace';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { calculatorViewed } from '@/lib/store/sessionSlice';
 import { ROW_INSETS } from '@/lib/theme/tokens';
 
-export function PaceInputs({
-  projection: { pace, categoryId, savedYen, choices, choose },
+function MissingPace({
+  pace: { missing, isAfterBreak, count },
+  categoryId,
 }: {
-  projection: Projection;
+  pace: Pace;
+  categoryId: string | null;
 }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { monthlyYen, count, days } = pace;
-  const missing = [
-    count < PACE_NEEDS.records && t('calculator.moreSkips', { count: PACE_NEEDS.records - count }),
-    days < PACE_NEEDS.days && t('calculator.moreDays', { count: PACE_NEEDS.days - days }),
-  ].filter(Boolean);
+  const lines = [
+    isAfterBreak && t('calculator.afterBreak', { days: PACE_RULES.longestBreak }),
+    t('calculator.paceNeeds', { days: PACE_RULES.recordedDays, wait: PACE_RULES.daysSinceFirst }),
+    count > 0 &&
+      missing.recordedDays > 0 &&
+      t('calculator.moreRecordedDays', { count: missing.recordedDays }),
+    count > 0 &&
+      missing.waitingDays > 0 &&
+      t('calculator.moreWaiting', { count: missing.waitingDays }),
+  ];
+  return (
+    <>
+      <Text testID="pace-missing">{lines.filter(Boolean).join(t('common.sentenceSeparator'))}</Text>
+      <Button
+        mode="outlined"
+        label={t('record.title')}
+        onPress={() => openRecord({ category: categoryId ?? undefined })}
+      />
+    </>
+  );
+}
+
+export function PaceInputs({
+  calculator: { choices, choose, savedYen },
+  pace,
+}: {
+  calculator: Calculator;
+  pace: Pace;
+}) {
+  const { t } = useTranslation();
+  const dates = useDateText();
+  const getCategoryDisplay = useCategoryDisplay();
+  const { rate, count, since, oneOffs } = pace;
+  const describe = ({ amountYen, note, categoryId, occurredAt }: Skip) =>
+    `${formatYen(amountYen)} ${note ?? getCategoryDisplay(categoryId).name} (${dates.short(dayOf(occurredAt))})`;
 
   return (
     <ListCard>
-      <View style={[layout.inset, layout.stack]}>
+      <View style={[layout.inset, styles.basis]}>
         <CategoryFilter
           name="pace"
           inset={ROW_INSETS.paddingHorizontal}
-          selectedId={categoryId}
-          onSelect={(id) => dispatch(calculatorViewed({ categoryId: id }))}
+          selectedId={choices.categoryId}
+          onSelect={(id) => choose({ categoryId: id ?? undefined })}
         />
-        {monthlyYen === null ? (
-          <>
-            <Text testID="pace-missing">
-              {t('calculator.paceMissing', {
-                ...PACE_NEEDS,
-                missing: missing.join(t('calculator.and')),
-              })}
+        {rate && since ? (
+          <View testID="pace-basis" accessible>
+            <View style={layout.tightRow}>
+              <Text testID="pace-monthly" variant="titleMedium" style={layout.digits}>
+                {formatYen(monthlyYenOf(rate))}
+              </Text>
+              <Text color="muted">{t('calculator.every.monthly')}</Text>
+            </View>
+            <Text variant="bodySmall" color="muted">
+              {t('calculator.paceBasis', { count, day: dates.short(since) })}
             </Text>
-            <Button
-              mode="outlined"
-              label={t('record.title')}
-              onPress={() => openRecord(categoryId ? { category: categoryId } : {})}
-            />
-          </>
+          </View>
         ) : (
-          <Text testID="pace-basis" variant="titleSmall">
-            {t('calculator.paceBasis', { monthly: formatYen(monthlyYen), count, days })}
-          </Text>
+          <MissingPace pace={pace} categoryId={choices.categoryId} />
         )}
       </View>
-      {monthlyYen !== null && (
+      {oneOffs.length > 0 && (
+        <SwitchItem
+          testID="pace-one-offs"
+          title={t('calculator.countOneOffs')}
+          description={t(choices.countsOneOffs ? 'calculator.counted' : 'calculator.leftOut', {
+            skips: oneOffs.map(describe).join(t('common.listSeparator')),
+          })}
+          value={choices.countsOneOffs}
+          onValueChange={(countsOneOffs) => choose({ countsOneOffs })}
+        />
+      )}
+      {rate && (
         <SwitchItem
           testID="pace-from-saved"
           title={t('calculator.fromSaved')}
@@ -69,3 +109,5 @@ export function PaceInputs({
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ basis: { paddingTop: 6, gap: 6 } });

@@ -1,13 +1,12 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
-import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useAppSelector, useAppDispatch } from '@/hooks/store';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import type { CalculatorInput } from '@/hooks/useCalculatorInputs';
-import { DEFAULT_YEARS, YEARS_RULE } from '@/lib/domain/growth';
-import { parseNumber } from '@/lib/domain/parseNumber';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectSettings } from '@/lib/store/selectors';
 import { changeSettings } from '@/lib/store/thunks/settings';
@@ -17,73 +16,51 @@ import { NumberField } from './NumberField';
 const RATE_PRESETS = [0, 1, 3, 5, 7];
 const YEAR_PRESETS = [5, 10, 20, 30, 50];
 
+/** The rate and the years: a field each, and presets beside it, or under it where that is too tight. */
 export function TermInputs({ rate, years }: { rate: CalculatorInput; years: CalculatorInput }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const defaultRate = useAppSelector((state) => selectSettings(state).calcDefaultRate);
-  const calcDefaultRate = rate.read.value;
-  const typedYears = parseNumber(years.text, YEARS_RULE).value;
-  const step = (by: number) => years.choose(typedYears ? typedYears + by : DEFAULT_YEARS);
+  const { fontScale } = useWindowDimensions();
+  const isRoomy = useColumnWidth() >= 340 && fontScale <= 1.15;
+  const calcDefaultRate = rate.parsed.value;
+
+  function field(
+    input: CalculatorInput,
+    options: number[],
+    labelOf: (value: number) => string,
+    extra?: ReactNode,
+  ) {
+    const presets = (
+      <SegmentedControl
+        name={input.name}
+        label={t(`calculator.fields.${input.name}`)}
+        options={options}
+        selected={input.parsed.value}
+        labelOf={labelOf}
+        onSelect={input.setValue}
+      />
+    );
+    return (
+      <NumberField input={input} right={isRoomy && presets}>
+        {!isRoomy && presets}
+        {extra}
+      </NumberField>
+    );
+  }
 
   return (
     <ListCard>
-      <NumberField
-        input={rate}
-        right={
-          calcDefaultRate !== undefined &&
-          calcDefaultRate !== defaultRate && (
-            <Chip
-              testID="calc-rate-default"
-              label={t('calculator.useAsDefault')}
-              onPress={() => dispatch(changeSettings({ calcDefaultRate }, { kind: 'rateSaved' }))}
-              style={styles.beside}
-            />
-          )
-        }
-      >
-        <SegmentedControl
-          name="rate"
-          label={t('calculator.fields.rate')}
-          options={RATE_PRESETS}
-          selected={rate.read.value}
-          labelOf={(each) => `${each}%`}
-          onSelect={rate.choose}
+      {field(rate, RATE_PRESETS, (each) => `${each}%`)}
+      {field(years, YEAR_PRESETS, String)}
+      {calcDefaultRate !== undefined && calcDefaultRate !== defaultRate && (
+        <Button
+          testID="calc-rate-default"
+          mode="text"
+          label={t('calculator.useAsDefault', { rate: calcDefaultRate })}
+          onPress={() => dispatch(changeSettings({ calcDefaultRate }, { kind: 'rateSaved' }))}
         />
-      </NumberField>
-      <NumberField
-        input={years}
-        right={
-          <>
-            <IconButton
-              testID="years-less"
-              tapMode="every"
-              icon="minus"
-              label={t('calculator.yearLess')}
-              disabled={typedYears === YEARS_RULE.min}
-              onPress={() => step(-1)}
-            />
-            <IconButton
-              testID="years-more"
-              tapMode="every"
-              icon="plus"
-              label={t('calculator.yearMore')}
-              disabled={typedYears === YEARS_RULE.max}
-              onPress={() => step(1)}
-            />
-          </>
-        }
-      >
-        <SegmentedControl
-          name="years"
-          label={t('calculator.fields.years')}
-          options={YEAR_PRESETS}
-          selected={years.read.value}
-          labelOf={String}
-          onSelect={years.choose}
-        />
-      </NumberField>
+      )}
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({ beside: { maxWidth: '65%', marginTop: -4 } });

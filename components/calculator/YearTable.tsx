@@ -24,7 +24,7 @@ function Rows({ points }: { points: YearPoint[] }) {
           {t('calculator.year')}
         </Text>
         <Text variant="bodySmall" color="muted" style={styles.money}>
-          {t('calculator.putIn')}
+          {t('calculator.withoutGrowth')}
         </Text>
         <Text variant="bodySmall" color="muted" style={styles.money}>
           {t('calculator.withGrowth')}

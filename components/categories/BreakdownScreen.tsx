@@ -3,35 +3,32 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Donut } from '@/components/ui/Donut';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { goBack, openBlankRecord, openCategory } from '@/hooks/navigation';
+import { goBack, openRecord } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/store';
-import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
 import { useDateText } from '@/hooks/useDateText';
 import {
   BREAKDOWN_PERIODS,
+  comparisonRange,
   periodRange,
   rankCategories,
   type BreakdownPeriod,
 } from '@/lib/domain/breakdown';
-import { formatYen } from '@/lib/domain/money';
 import { firstRecordDay } from '@/lib/domain/totals';
 import { formatDate } from '@/lib/i18n/dates';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectLedger, selectToday, selectWeekStart } from '@/lib/store/selectors';
 
-import { CategoryRanking } from './CategoryRanking';
+import { BreakdownChart } from './BreakdownChart';
 
 export function BreakdownScreen() {
   const { t } = useTranslation();
   const dates = useDateText();
-  const getCategoryDisplay = useCategoryDisplay();
   const ledger = useAppSelector(selectLedger);
   const today = useAppSelector(selectToday);
   const weekStart = useAppSelector(selectWeekStart);
@@ -41,7 +38,7 @@ export function BreakdownScreen() {
   });
 
   const range = periodRange(period, back, today, weekStart);
-  const { yen, count, shares } = rankCategories(ledger, range);
+  const ranking = rankCategories(ledger, range);
   const first = firstRecordDay(ledger);
   const rangeName = {
     week: () => t('breakdown.span', { from: dates.short(range.from), to: dates.short(range.to) }),
@@ -50,9 +47,6 @@ export function BreakdownScreen() {
     all: () =>
       first ? t('breakdown.since', { day: formatDate(t, first, 'dayYear') }) : t('breakdown.all'),
   }[period]();
-  const spokenShares = shares
-    .slice(0, 5)
-    .map(({ categoryId, percent }) => `${getCategoryDisplay(categoryId).name} ${percent}%`);
 
   return (
     <Page title={t('breakdown.title')} onBack={goBack}>
@@ -93,32 +87,30 @@ export function BreakdownScreen() {
           />
         </View>
       </View>
-      {count === 0 ? (
+      {ranking.count === 0 ? (
         <EmptyMessage
           icon="chart-donut"
           title={t('breakdown.emptyTitle')}
           body={t('breakdown.emptyBody')}
           action={t('record.title')}
-          onPress={openBlankRecord}
+          testID="breakdown-record"
+          onPress={() => openRecord({ day: back > 0 ? range.to : undefined })}
         />
       ) : (
-        <>
-          <Donut
-            slices={shares.map(({ categoryId, yen: value }) => ({
-              key: categoryId,
-              value,
-              color: getCategoryDisplay(categoryId).color,
-            }))}
-            caption={t('common.skips', { count })}
-            figure={formatYen(yen)}
-            summary={t('breakdown.summary', {
-              period: rangeName,
-              total: formatYen(yen),
-              shares: spokenShares.join(t('common.listSeparator')),
-            })}
-          />
-          <CategoryRanking list="share" shares={shares} onOpen={openCategory} />
-        </>
+        <BreakdownChart
+          key={range.from}
+          ranking={ranking}
+          rangeName={rangeName}
+          comparison={
+            period === 'all'
+              ? null
+              : {
+                  period,
+                  range: comparisonRange(period, back, today, weekStart),
+                  isPartial: back === 0,
+                }
+          }
+        />
       )}
       <Button
         mode="outlined"

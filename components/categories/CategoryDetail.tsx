@@ -1,7 +1,8 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
+import { PaceLink } from '@/components/calculator/PaceLink';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { LatestSkips } from '@/components/skips/LatestSkips';
 import { Button } from '@/components/ui/Button';
@@ -11,41 +12,51 @@ import { IconAvatar } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { Page } from '@/components/ui/Page';
 import { StatRow } from '@/components/ui/StatRow';
+import { Text } from '@/components/ui/Text';
 import { goBack, openCategoryForm, openRecord } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/store';
 import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
 import { formatYen, groupDigits } from '@/lib/domain/money';
 import { tallyOverall } from '@/lib/domain/totals';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { selectMergeTargetId, selectLedger } from '@/lib/store/selectors';
+import { selectLedger, selectMergeTargetId } from '@/lib/store/selectors';
 
-import { CategoryProjection } from './CategoryProjection';
 import { CategoryTrend } from './CategoryTrend';
 import { QuickAmounts } from './QuickAmounts';
+import { RecordSelection } from './RecordSelection';
 
 export function CategoryDetail({ id }: { id: string }) {
   const { t } = useTranslation();
-  const { name, icon, color } = useCategoryDisplay()(id);
+  const { name, icon, color, hidden } = useCategoryDisplay()(id);
   const mergeTargetId = useAppSelector((state) => selectMergeTargetId(state, id));
   const { yen, count } = tallyOverall(useAppSelector(selectLedger), { categoryId: id });
+  const [isSelecting, setIsSelecting] = useState(false);
 
   // Deleted from the form above this screen: there is nothing left to come back to.
   const wasDeleted = mergeTargetId !== undefined && mergeTargetId !== id;
   useFocusEffect(useCallback(() => (wasDeleted ? goBack() : undefined), [wasDeleted]));
   if (mergeTargetId !== id) return <NotFoundScreen />;
+  if (isSelecting) return <RecordSelection categoryId={id} onClose={() => setIsSelecting(false)} />;
 
+  const record = () => openRecord({ category: id });
   return (
     <Page title={name} onBack={goBack}>
-      <View style={layout.centre}>
+      <View style={layout.center}>
         <IconAvatar name={icon} color={color} size={48} />
         <HeroAmount caption={t('home.all')} figure={formatYen(yen)} testID="category-total" />
+        {hidden && (
+          <Text testID="category-hidden" variant="bodySmall" color="muted" centered>
+            {`${t('categories.hidden')} · ${t('categories.hiddenHint')}`}
+          </Text>
+        )}
       </View>
       {count === 0 ? (
         <EmptyMessage
           icon="sprout-outline"
           body={t('breakdown.categoryEmpty')}
           action={t('record.title')}
-          onPress={() => openRecord({ category: id })}
+          testID="category-record"
+          onPress={record}
         />
       ) : (
         <>
@@ -59,10 +70,15 @@ export function CategoryDetail({ id }: { id: string }) {
               },
             ]}
           />
-          <QuickAmounts categoryId={id} />
-          <CategoryProjection categoryId={id} />
+          <Button testID="category-record" icon="plus" label={t('record.title')} onPress={record} />
+        </>
+      )}
+      <QuickAmounts categoryId={id} />
+      {count > 0 && (
+        <>
+          <PaceLink testID="category-projection" categoryId={id} />
           <CategoryTrend categoryId={id} color={color} />
-          <LatestSkips list="category" categoryId={id} />
+          <LatestSkips list="category" categoryId={id} onSelect={() => setIsSelecting(true)} />
         </>
       )}
       <Button

@@ -6,22 +6,21 @@ import { Card, ListCard } from '@/components/ui/Card';
 import { ChipContent } from '@/components/ui/Chip';
 import { ColorPicker } from '@/components/ui/ColorPicker';
 import { FormPage } from '@/components/ui/FormPage';
-import { HelperText } from '@/components/ui/HelperText';
 import { layout } from '@/components/ui/layout';
 import { SwitchItem } from '@/components/ui/ListItem';
-import { TextField } from '@/components/ui/TextField';
 import { useAppSelector } from '@/hooks/store';
-import { categoryName } from '@/hooks/useCategoryDisplay';
+import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
 import { useForm } from '@/hooks/useForm';
 import { GENERIC_ICON } from '@/lib/domain/appearance';
 import { isLastVisible, leastUsedColor, displayedIcon } from '@/lib/domain/categories';
-import { TEXT_LIMITS } from '@/lib/domain/text';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectCategories, selectIsPro } from '@/lib/store/selectors';
 import { addCategory, editCategory } from '@/lib/store/thunks/categories';
 import { categoryColor } from '@/lib/theme/palette';
 import { usePalette } from '@/lib/theme/usePalette';
 
+import { CategoryNameField } from './CategoryNameField';
+import { CategoryPresets } from './CategoryPresets';
 import { IconPicker } from './IconPicker';
 import { MergeDialog } from './MergeDialog';
 
@@ -32,7 +31,8 @@ export function CategoryForm({ id }: { id?: string }) {
   const categories = useAppSelector(selectCategories);
   const isPro = useAppSelector(selectIsPro);
   const [stored] = useState(() => categories.find((category) => category.id === id));
-  const shownName = stored ? categoryName(stored, t) : '';
+  const getCategoryDisplay = useCategoryDisplay();
+  const [shownName] = useState(stored ? getCategoryDisplay(stored.id).name : '');
   const { draft, change, guard, busy, error, message, submit } = useForm(() => ({
     name: shownName,
     colorKey: stored?.colorKey ?? leastUsedColor(categories),
@@ -41,18 +41,17 @@ export function CategoryForm({ id }: { id?: string }) {
   }));
   const [deleting, setDeleting] = useState(false);
   const [refused, setRefused] = useState(false);
-  const renamed = draft.name.trim() !== shownName;
+  const isRenamed = draft.name.trim() !== shownName;
 
-  // An untouched name stays as stored, so that a built-in goes on being translated.
   const save = () =>
     submit(
       stored
-        ? editCategory(stored.id, { ...draft, name: renamed ? draft.name : stored.name })
+        ? editCategory(stored.id, { ...draft, name: isRenamed ? draft.name : undefined })
         : addCategory(draft),
     );
   const mustStay = stored !== undefined && isLastVisible(categories, stored.id);
   const isAboutName = error?.startsWith('name');
-  const icon = isPro || !stored ? draft.iconKey : displayedIcon(stored, isPro);
+  const icon = isPro ? draft.iconKey : stored ? displayedIcon(stored, isPro) : GENERIC_ICON;
   const color = categoryColor(draft.colorKey, dark);
 
   return (
@@ -61,10 +60,10 @@ export function CategoryForm({ id }: { id?: string }) {
       title={t(stored ? 'categories.editTitle' : 'categories.addTitle')}
       guard={guard}
       saving={busy}
-      error={!isAboutName && message}
+      error={refused ? t('error.lastVisible') : !isAboutName && message}
       onSave={save}
     >
-      <View testID="category-preview" style={layout.centre}>
+      <View testID="category-preview" style={layout.center}>
         <ChipContent
           icon={icon}
           iconColor={color}
@@ -72,17 +71,14 @@ export function CategoryForm({ id }: { id?: string }) {
         />
       </View>
       <ListCard>
-        <TextField
-          testID="category-name"
-          autoFocus={!stored}
+        <CategoryNameField
           label={t('categories.name')}
-          placeholder={t('categories.nameExample')}
-          limit={TEXT_LIMITS.categoryName}
           value={draft.name}
           error={isAboutName && message}
-          errorId="category-error"
           onChangeText={(name) => change({ name })}
-        />
+        >
+          {!stored && <CategoryPresets onSelect={change} />}
+        </CategoryNameField>
         <ColorPicker selected={draft.colorKey} onSelect={(colorKey) => change({ colorKey })} />
         <IconPicker
           selected={icon}
@@ -102,9 +98,7 @@ export function CategoryForm({ id }: { id?: string }) {
               onValueChange={(hidden) => (mustStay ? setRefused(true) : change({ hidden }))}
             />
           </Card>
-          <HelperText centered testID="category-error">
-            {refused && t('error.lastVisible')}
-          </HelperText>
+
           <Button
             testID="category-delete"
             mode="outlined"

@@ -37,11 +37,13 @@ export function CategoryList() {
       />
       <Section
         title={t('categories.shown')}
-        link={{
-          label: t(withArrows ? 'common.done' : 'categories.reorder'),
-          testID: 'category-reorder',
-          onPress: () => setWithArrows(!withArrows),
-        }}
+        links={[
+          {
+            label: t(withArrows ? 'common.done' : 'categories.reorder'),
+            testID: 'category-reorder',
+            onPress: () => setWithArrows(!withArrows),
+          },
+        ]}
       >
         <Sortable.Grid
           customHandle

@@ -4,6 +4,7 @@ import type { LayoutRectangle } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
 import type { Category } from '@/lib/domain/model';
+import { useTranslation } from '@/lib/i18n/useTranslation';
 
 type Props = {
   /** Each chip's test id is `<name>-<category id>`. */
@@ -11,31 +12,30 @@ type Props = {
   categories: Category[];
   selectedId: string | null;
   onSelect: (id: string) => void;
-  /** Reports where the chosen chip is, unless it was tapped and so is in view already. */
+  /** Reports where the chip is that was selected from the start. */
   onReveal?: (place: LayoutRectangle) => void;
 };
 
 /** A chip for each category, for the caller to lay out. */
 export function CategoryOptions({ name, categories, selectedId, onSelect, onReveal }: Props) {
+  const { t } = useTranslation();
   const getCategoryDisplay = useCategoryDisplay();
-  const [tappedId, setTappedId] = useState<string | null>(null);
-  return categories.map(({ id }) => {
-    const look = getCategoryDisplay(id);
-    const reveals = id === selectedId && id !== tappedId;
+  const [initialId] = useState(selectedId);
+
+  return categories.map(({ id, hidden }) => {
+    const { name: label, icon, color } = getCategoryDisplay(id);
     return (
       <Chip
-        // Layout is reported on mounting, so a new key gets the one measurement that is needed.
-        key={`${id} ${reveals}`}
+        key={id}
         testID={`${name}-${id}`}
-        label={look.name}
-        icon={look.icon}
-        iconColor={look.color}
+        label={hidden ? t('categories.hiddenName', { name: label }) : label}
+        icon={icon}
+        iconColor={color}
         selected={id === selectedId}
-        onLayout={reveals ? ({ nativeEvent }) => onReveal?.(nativeEvent.layout) : undefined}
-        onPress={() => {
-          if (id !== selectedId) setTappedId(id);
-          onSelect(id);
-        }}
+        onLayout={
+          id === initialId ? ({ nativeEvent }) => onReveal?.(nativeEvent.layout) : undefined
+        }
+        onPress={() => onSelect(id)}
       />
     );
   });

@@ -6,26 +6,37 @@ import { layout } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { openCategory } from '@/hooks/navigation';
 import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
 import type { CategoryShare } from '@/lib/domain/breakdown';
 import { formatYen } from '@/lib/domain/money';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { ROW_INSETS } from '@/lib/theme/tokens';
 
-type Props = { shares: CategoryShare[]; list: string; onOpen: (categoryId: string) => void };
+type Props = {
+  shares: CategoryShare[];
+  list: string;
+  /** Each row's colour, where it has to match a chart. */
+  colors?: string[];
+  /** A line under each row. */
+  describe?: (share: CategoryShare) => string;
+};
 
-export function CategoryRanking({ shares, list, onOpen }: Props) {
+export function CategoryRanking({ shares, list, colors, describe }: Props) {
   const { t } = useTranslation();
   const getCategoryDisplay = useCategoryDisplay();
+
   return (
     <ListCard>
-      {shares.map(({ categoryId, yen, count, percent }, rank) => {
-        const { name, icon, color } = getCategoryDisplay(categoryId);
+      {shares.map((share, rank) => {
+        const { categoryId, yen, count, percent } = share;
+        const { name, icon, color: ownColor } = getCategoryDisplay(categoryId);
+        const color = colors?.[rank] ?? ownColor;
         return (
           <Touchable
             key={rank}
             testID={`${list}-${categoryId}`}
-            onPress={() => onOpen(categoryId)}
+            onPress={() => openCategory(categoryId)}
             style={[layout.row, styles.row]}
           >
             <IconAvatar name={icon} color={color} />
@@ -49,6 +60,11 @@ export function CategoryRanking({ shares, list, onOpen }: Props) {
                   testID={`${list}-percent`}
                 >{`${percent}%`}</Text>
               </View>
+              {describe && (
+                <Text variant="bodySmall" color="muted" testID={`${list}-change`}>
+                  {describe(share)}
+                </Text>
+              )}
             </View>
           </Touchable>
         );

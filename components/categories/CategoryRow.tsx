@@ -4,8 +4,8 @@ import Sortable from 'react-native-sortables';
 
 import { Card } from '@/components/ui/Card';
 import { Icon, IconAvatar } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { ListItem } from '@/components/ui/ListItem';
+import { MoveButtons } from '@/components/ui/MoveButtons';
 import { openCategoryForm } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/store';
 import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
@@ -45,8 +45,8 @@ export function MovableCategoryRow({ id, withArrows, isFirst, isLast, onMove }: 
   const { t } = useTranslation();
   const { name } = useCategoryDisplay()(id);
   const moves = [
-    { name: 'up', icon: 'arrow-up', by: -1, label: t('categories.moveUp'), disabled: isFirst },
-    { name: 'down', icon: 'arrow-down', by: 1, label: t('categories.moveDown'), disabled: isLast },
+    { name: 'up', label: t('common.moveUp'), disabled: isFirst },
+    { name: 'down', label: t('common.moveDown'), disabled: isLast },
   ] as const;
   return (
     <Card style={styles.card}>
@@ -63,16 +63,13 @@ export function MovableCategoryRow({ id, withArrows, isFirst, isLast, onMove }: 
         }
       />
       {withArrows ? (
-        moves.map((move) => (
-          <IconButton
-            key={move.name}
-            testID={`category-${move.name}-${id}`}
-            icon={move.icon}
-            label={`${move.label}: ${name}`}
-            disabled={move.disabled}
-            onPress={() => onMove(move.by)}
-          />
-        ))
+        <MoveButtons
+          name={name}
+          testIDs={[`category-up-${id}`, `category-down-${id}`]}
+          isFirst={isFirst}
+          isLast={isLast}
+          onMove={onMove}
+        />
       ) : (
         <Sortable.Handle>
           <View testID={`category-handle-${id}`} style={styles.handle}>

@@ -1,23 +1,34 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { BarChart } from '@/components/ui/BarChart';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { layout } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
 import { StatRow } from '@/components/ui/StatRow';
+import { Text } from '@/components/ui/Text';
+import { openCategoryMonth } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/store';
 import { useDateText } from '@/hooks/useDateText';
-import { useOpenHistory } from '@/hooks/useOpenHistory';
 import { twelveMonthBars } from '@/lib/domain/bars';
 import { monthAgainstLast } from '@/lib/domain/breakdown';
+import { monthOf } from '@/lib/domain/days';
 import { formatYen } from '@/lib/domain/money';
+import { tallyOn } from '@/lib/domain/totals';
+import { formatDate } from '@/lib/i18n/dates';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectLedger, selectToday } from '@/lib/store/selectors';
 
 export function CategoryTrend({ categoryId, color }: { categoryId: string; color: string }) {
   const { t } = useTranslation();
   const dates = useDateText();
-  const openHistory = useOpenHistory();
   const ledger = useAppSelector(selectLedger);
   const today = useAppSelector(selectToday);
+  const [month, setMonth] = useState(monthOf(today));
   const { thisYen, lastYen } = monthAgainstLast(ledger, today, categoryId);
+  const { yen, count } = tallyOn(ledger, month, { categoryId });
+
   return (
     <Section title={t('breakdown.byMonth')}>
       <StatRow
@@ -35,15 +46,37 @@ export function CategoryTrend({ categoryId, color }: { categoryId: string; color
           },
         ]}
       />
-      <Card padded>
+      <Card padded style={styles.card}>
         <BarChart
           testID="category-chart"
           bars={twelveMonthBars(ledger, today, categoryId)}
           color={color}
+          selectedKey={month}
           nameOf={dates.short}
-          onOpen={(period) => openHistory({ period, categoryId })}
+          onSelect={(key) => setMonth(monthOf(key))}
         />
+        <View style={[layout.row, styles.figures]}>
+          <View testID="trend-month" accessible aria-live="polite" style={layout.fill}>
+            <Text variant="bodySmall" color="muted">
+              {formatDate(t, month, 'monthYear')}
+            </Text>
+            <Text variant="titleSmall">{`${formatYen(yen)} · ${t('common.skips', { count })}`}</Text>
+          </View>
+          {count > 0 && (
+            <Button
+              testID="trend-records"
+              mode="text"
+              label={t('breakdown.seeRecords')}
+              onPress={() => openCategoryMonth(categoryId, month)}
+            />
+          )}
+        </View>
       </Card>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 4, paddingBottom: 8 },
+  figures: { minHeight: 48 },
+});

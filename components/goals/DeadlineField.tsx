@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 
 import { ChipContent } from '@/components/ui/Chip';
+import { HelperText } from '@/components/ui/HelperText';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useRevealedOnSubmit } from '@/components/ui/useRevealedOnSubmit';
 import { useAppSelector } from '@/hooks/store';
 import { ALL_DAYS, type Day } from '@/lib/domain/days';
 import { formatDate } from '@/lib/i18n/dates';
@@ -11,14 +13,19 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 import { DayPicker } from '@/lib/platform/DayPicker';
 import { selectToday } from '@/lib/store/selectors';
 
-type Props = { deadline: Day | null; onChange: (deadline: Day | null) => void };
+type Props = {
+  deadline: Day | null;
+  isRefused: boolean;
+  onChange: (changes: { deadline?: Day | null; isDeadlineRefused: boolean }) => void;
+};
 
-export function DeadlineField({ deadline, onChange }: Props) {
+export function DeadlineField({ deadline, isRefused, onChange }: Props) {
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
+  const field = useRevealedOnSubmit(isRefused);
   const shown = deadline ? formatDate(t, deadline, 'dayYear') : t('goals.noDeadline');
   return (
-    <View style={layout.inset}>
+    <View ref={field} collapsable={false} style={layout.inset}>
       <Text variant="bodySmall" color="muted">
         {t('goals.deadline')}
       </Text>
@@ -29,19 +36,24 @@ export function DeadlineField({ deadline, onChange }: Props) {
           doneLabel={t('common.done')}
           day={deadline ?? today}
           range={{ from: today, to: ALL_DAYS.to }}
-          onPick={onChange}
+          onPick={(day) =>
+            onChange(
+              day ? { deadline: day, isDeadlineRefused: false } : { isDeadlineRefused: true },
+            )
+          }
         >
           <ChipContent icon="calendar-blank-outline" label={shown} />
         </DayPicker>
-        {deadline && (
+        {(deadline || isRefused) && (
           <IconButton
             testID="goal-deadline-clear"
             icon="close"
             label={t('goals.clearDeadline')}
-            onPress={() => onChange(null)}
+            onPress={() => onChange({ deadline: null, isDeadlineRefused: false })}
           />
         )}
       </View>
+      <HelperText testID="goal-error">{isRefused && t('goals.deadlineRefused')}</HelperText>
     </View>
   );
 }

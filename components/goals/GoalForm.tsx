@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { AmountField } from '@/components/ui/AmountField';
 import { ListCard } from '@/components/ui/Card';
 import { FormPage } from '@/components/ui/FormPage';
 import { SwitchItem } from '@/components/ui/ListItem';
@@ -7,13 +8,14 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { useAppSelector } from '@/hooks/store';
 import { useForm } from '@/hooks/useForm';
-import { preselectedGoalId, TARGET_RULE } from '@/lib/domain/goals';
-import { groupDigits } from '@/lib/domain/money';
+import { DEFAULT_GOAL_EMOJI, preselectedGoalId, TARGET_RULE } from '@/lib/domain/goals';
+import { formatYen, groupDigits } from '@/lib/domain/money';
 import { parseNumber } from '@/lib/domain/parseNumber';
-import { validateName, TEXT_LIMITS } from '@/lib/domain/text';
+import { isEmoji, TEXT_LIMITS, validateName } from '@/lib/domain/text';
+import { unassignedTally } from '@/lib/domain/totals';
 import { numberErrorText } from '@/lib/i18n/numberErrorText';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { selectGoals } from '@/lib/store/selectors';
+import { selectGoals, selectLedger } from '@/lib/store/selectors';
 import { saveGoal } from '@/lib/store/thunks/goals';
 
 import { DeadlineField } from './DeadlineField';
@@ -25,24 +27,28 @@ export function GoalForm({ id }: { id?: string }) {
   const { t } = useTranslation();
   const goals = useAppSelector(selectGoals);
   const stored = goals.find((goal) => goal.id === id);
-  const { draft, change, guard, busy, message, submit } = useForm(() => ({
+  const unassigned = unassignedTally(useAppSelector(selectLedger));
+  const { draft, initial, change, guard, busy, message, submit } = useForm(() => ({
     name: stored?.name ?? '',
-    emoji: stored?.emoji ?? '🎯',
+    emoji: stored?.emoji ?? DEFAULT_GOAL_EMOJI,
     target: stored ? groupDigits(stored.targetYen) : '',
     deadline: stored?.deadline ?? null,
     isDefault: stored?.isDefault ?? preselectedGoalId(goals) === null,
+    isDeadlineRefused: false,
+    takesUnassigned: false,
   }));
   const [checked, setChecked] = useState(false);
 
-  const { target, ...fields } = draft;
-  const { value: targetYen, error: targetFault } = parseNumber(target, TARGET_RULE);
+  const { target, isDeadlineRefused, takesUnassigned, ...fields } = draft;
+  const { value: targetYen, error: targetError } = parseNumber(target, TARGET_RULE);
   const badName = validateName(draft.name, TEXT_LIMITS.goalName);
-  const badEmoji = validateName(draft.emoji, TEXT_LIMITS.emoji) !== null;
+  // A stored one that is no emoji may stay, so that the rest can still be edited.
+  const badEmoji = draft.emoji !== initial.emoji && !isEmoji(draft.emoji.trim());
 
-  function save() {
+  async function save() {
     setChecked(true);
-    if (targetYen && !badName && !badEmoji)
-      void submit(saveGoal({ ...fields, targetYen }, stored?.id));
+    if (targetYen && !badName && !badEmoji && !isDeadlineRefused)
+      await submit(saveGoal({ ...fields, targetYen }, { id: stored?.id, takesUnassigned }));
   }
 
   return (
@@ -66,14 +72,13 @@ export function GoalForm({ id }: { id?: string }) {
           errorId="goal-error"
           onChangeText={(name) => change({ name })}
         />
-        <TextField
+        <AmountField
           testID="goal-target"
           label={t('goals.target')}
           placeholder={t('goals.targetExample')}
-          inputMode="numeric"
           onSubmitEditing={save}
           value={target}
-          error={checked && targetFault && numberErrorText(t, targetFault, TARGET_RULE)}
+          error={checked && targetError && numberErrorText(t, targetError, TARGET_RULE)}
           errorId="goal-error"
           onChangeText={(text) => change({ target: text })}
         />
@@ -95,14 +100,26 @@ export function GoalForm({ id }: { id?: string }) {
             onSelect={(emoji) => change({ emoji })}
           />
         </TextField>
-        <DeadlineField deadline={draft.deadline} onChange={(deadline) => change({ deadline })} />
-        {stored?.status !== 'archived' && (
+        <DeadlineField deadline={draft.deadline} isRefused={isDeadlineRefused} onChange={change} />
+        {(!stored || stored.status === 'active') && (
           <SwitchItem
             testID="goal-default"
             title={t('goals.default')}
             description={t('goals.defaultHint')}
             value={draft.isDefault}
             onValueChange={(isDefault) => change({ isDefault })}
+          />
+        )}
+        {!stored && unassigned.count > 0 && (
+          <SwitchItem
+            testID="goal-take-unassigned"
+            title={t('goals.takeUnassigned')}
+            description={t('goals.unassigned', {
+              count: unassigned.count,
+              total: formatYen(unassigned.yen),
+            })}
+            value={takesUnassigned}
+            onValueChange={(value) => change({ takesUnassigned: value })}
           />
         )}
       </ListCard>

@@ -7,21 +7,26 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { openGoal } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/store';
-import { goalTitle, progressOf } from '@/lib/domain/goals';
+import { goalTitle, progressOf, takesNewRecords } from '@/lib/domain/goals';
 import type { Goal } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
 import { formatDate } from '@/lib/i18n/dates';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { selectLedger } from '@/lib/store/selectors';
+import { selectLedger, selectToday } from '@/lib/store/selectors';
 import { GUTTER } from '@/lib/theme/tokens';
 
 /** Test ids are `<name>-percent` and `<name>-status`. */
 export function GoalProgressView({ goal, name }: { goal: Goal; name: string }) {
   const { t } = useTranslation();
   const { savedYen, leftYen, percent } = progressOf(goal, useAppSelector(selectLedger));
+  const today = useAppSelector(selectToday);
+  const isOverdue = goal.status === 'active' && goal.deadline !== null && goal.deadline < today;
   const facts = [
-    goal.deadline && t('goals.due', { day: formatDate(t, goal.deadline, 'dayYear') }),
-    goal.isDefault && t('goals.default'),
+    goal.deadline &&
+      t(isOverdue ? 'goals.overdue' : 'goals.due', {
+        day: formatDate(t, goal.deadline, 'dayYear'),
+      }),
+    takesNewRecords(goal) && t('goals.default'),
   ];
   return (
     <View style={layout.stack}>

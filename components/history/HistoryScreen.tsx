@@ -1,57 +1,43 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryFilter } from '@/components/categories/CategoryFilter';
 import { RecordButton } from '@/components/record/RecordButton';
+import { RangeTotal } from '@/components/skips/RangeTotal';
 import { SkipListPage } from '@/components/skips/SkipListPage';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { layout } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
 import { openBlankRecord } from '@/hooks/navigation';
 import { useAppSelector, useAppDispatch } from '@/hooks/store';
 import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
 import { useDateText } from '@/hooks/useDateText';
-import { ALL_DAYS, monthOf, rangeOf, type DayRange } from '@/lib/domain/days';
-import { formatYen } from '@/lib/domain/money';
-import { summariseRange, tallyIn } from '@/lib/domain/totals';
+import { ALL_DAYS, monthOf, rangeOf } from '@/lib/domain/days';
+import type { ListedSkip } from '@/lib/domain/listing';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { selectCategory, selectLedger } from '@/lib/store/selectors';
+import { selectCategory } from '@/lib/store/selectors';
 import { historyFiltered } from '@/lib/store/sessionSlice';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
 import { MonthCapsule } from './MonthCapsule';
 
-function RangeTotal({ range, categoryId }: { range: DayRange; categoryId: string | null }) {
-  const { t } = useTranslation();
-  const { yen, count } = tallyIn(summariseRange(useAppSelector(selectLedger), range), {
-    categoryId,
-  });
-  return (
-    <View accessible style={layout.tightRow}>
-      <Text
-        testID="history-total"
-        variant="titleMedium"
-        color="money"
-        maxFontSizeMultiplier={1.4}
-        style={layout.digits}
-      >
-        {formatYen(yen)}
-      </Text>
-      <Text variant="bodySmall" color="muted" maxFontSizeMultiplier={1.4}>
-        {t('common.records', { count })}
-      </Text>
-    </View>
-  );
+/** A link starts the page afresh, at the top. */
+export function HistoryScreen() {
+  return <HistoryPage key={useAppSelector((state) => state.session.history.visit)} />;
 }
 
-export function HistoryScreen() {
+function HistoryPage() {
+  const list = useRef<FlashListRef<ListedSkip>>(null);
+  useScrollToTop(list);
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const dates = useDateText();
   const getCategoryDisplay = useCategoryDisplay();
-  const period = useAppSelector((state) => state.session.historyFilter.period);
+  const period = useAppSelector((state) => state.session.history.period);
   const categoryId = useAppSelector(
-    (state) => selectCategory(state, state.session.historyFilter.categoryId)?.id ?? null,
+    (state) => selectCategory(state, state.session.history.categoryId)?.id ?? null,
   );
   const range = period ? rangeOf(period) : ALL_DAYS;
   const filterName = [
@@ -66,6 +52,8 @@ export function HistoryScreen() {
     <SkipListPage
       title={t('tabs.history')}
       list="history"
+      isTab
+      listRef={list}
       range={range}
       categoryId={categoryId}
       floating={<RecordButton testID="history-record-open" />}

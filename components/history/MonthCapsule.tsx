@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppSelector } from '@/hooks/store';
-import { monthsInUse } from '@/lib/domain/bars';
 import type { Month } from '@/lib/domain/days';
+import { monthsToOffer } from '@/lib/domain/listing';
 import { formatDate } from '@/lib/i18n/dates';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectLedger, selectToday } from '@/lib/store/selectors';
@@ -19,7 +19,7 @@ type Props = { selected: Month | null; onSelect: (month: Month | null) => void }
 
 const selectMonthChoices = createSelector([selectLedger, selectToday], (ledger, today) => [
   null,
-  ...monthsInUse(ledger, today, 2).reverse(),
+  ...monthsToOffer(ledger, today),
 ]);
 
 const LARGEST_TEXT = 1.5;

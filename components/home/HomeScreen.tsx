@@ -1,48 +1,62 @@
-import { useDeferredValue } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 
+import { PaceLink } from '@/components/calculator/PaceLink';
 import { TopCategories } from '@/components/categories/TopCategories';
+import { RepeatChips } from '@/components/chips/RepeatChips';
 import { TopGoal } from '@/components/goals/TopGoal';
+import { DueItemCard } from '@/components/later/DueItemCard';
 import { RecordButton } from '@/components/record/RecordButton';
+import { useSheetPreload } from '@/components/record/useSheetPreload';
 import { LatestSkips } from '@/components/skips/LatestSkips';
-import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { TabPage } from '@/components/ui/TabPage';
-import { openBlankRecord } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/store';
+import { useStagedCount } from '@/hooks/useStagedCount';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectRecordCount } from '@/lib/store/selectors';
 
-import { RepeatChips } from './RepeatChips';
+import { BackupNudge } from './BackupNudge';
+import { FirstSteps } from './FirstSteps';
 import { SavingsChart } from './SavingsChart';
 import { StreakCard } from './StreakCard';
 import { Totals } from './Totals';
 
+// On a screen this short, a floating button would rest on the controls of the first screenful.
+const SHORT_SCREEN = 740;
+
 export function HomeScreen() {
   const { t } = useTranslation();
   const hasRecords = useAppSelector((state) => selectRecordCount(state) > 0);
-  // Totals and the ways to record are drawn first, and the rest straight after.
-  const showsDetail = useDeferredValue(hasRecords, false) && hasRecords;
+  const isDocked = useWindowDimensions().height < SHORT_SCREEN;
+  const button = <RecordButton testID="record-open" docked={isDocked} />;
+
   return (
-    <TabPage title={t('common.appName')} floating={<RecordButton testID="record-open" />}>
+    <TabPage
+      title={t('common.appName')}
+      {...(isDocked ? { footer: button } : { floating: button })}
+    >
       <Totals />
       <RepeatChips />
-      {!hasRecords && (
-        <EmptyMessage
-          icon="sprout-outline"
-          body={t('home.emptyBody')}
-          action={t('home.emptyAction')}
-          testID="home-first"
-          onPress={openBlankRecord}
-        />
-      )}
+      {!hasRecords && <FirstSteps />}
+      <DueItemCard />
       <StreakCard />
-      <TopGoal />
-      {showsDetail && (
-        <>
-          <SavingsChart />
-          <TopCategories />
-          <LatestSkips list="latest" />
-        </>
-      )}
+      <LowerSections hasRecords={hasRecords} />
     </TabPage>
+  );
+}
+
+/** Drawn after the first frame and the Record sheet's code, and not while that sheet is opening. */
+function LowerSections({ hasRecords }: { hasRecords: boolean }) {
+  const isSheetLoaded = useSheetPreload();
+  const shown = useStagedCount(hasRecords ? 4 : 1, useIsFocused() && isSheetLoaded);
+  return (
+    <>
+      {shown > 0 && <TopGoal invites={hasRecords} />}
+      {hasRecords && shown > 1 && <PaceLink testID="home-pace" />}
+      {hasRecords && shown > 1 && <BackupNudge />}
+      {hasRecords && shown > 2 && <SavingsChart />}
+      {hasRecords && shown > 3 && <TopCategories />}
+      {hasRecords && shown > 3 && <LatestSkips list="latest" />}
+    </>
   );
 }

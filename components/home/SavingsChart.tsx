@@ -5,9 +5,14 @@ import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAppSelector } from '@/hooks/store';
 import { useDateText } from '@/hooks/useDateText';
-import { useOpenHistory } from '@/hooks/useOpenHistory';
 import { useDeferredLedger } from '@/hooks/useSkipList';
-import { CHART_PERIODS, periodBars, type ChartPeriod } from '@/lib/domain/bars';
+import { useTabLinks } from '@/hooks/useTabLinks';
+import {
+  CHART_PERIODS,
+  firstPeriodWithRecords,
+  periodBars,
+  type ChartPeriod,
+} from '@/lib/domain/bars';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectToday } from '@/lib/store/selectors';
 import { usePalette } from '@/lib/theme/usePalette';
@@ -16,9 +21,12 @@ export function SavingsChart() {
   const { t } = useTranslation();
   const { money } = usePalette();
   const dates = useDateText();
-  const openHistory = useOpenHistory();
-  const [period, setPeriod] = useState<ChartPeriod>('week');
-  const bars = periodBars(useDeferredLedger(), useAppSelector(selectToday), period);
+  const { openHistory } = useTabLinks();
+  const ledger = useDeferredLedger();
+  const today = useAppSelector(selectToday);
+  const [selected, setSelected] = useState<ChartPeriod>();
+  const period = selected ?? firstPeriodWithRecords(ledger, today);
+
   return (
     <Card padded>
       <SegmentedControl
@@ -27,14 +35,14 @@ export function SavingsChart() {
         options={CHART_PERIODS}
         selected={period}
         labelOf={(each) => t(`chart.${each}`)}
-        onSelect={setPeriod}
+        onSelect={setSelected}
       />
       <BarChart
         testID="home-chart"
-        bars={bars}
+        bars={periodBars(ledger, today, period)}
         color={money}
         nameOf={dates.short}
-        onOpen={(key) => openHistory({ period: key })}
+        onSelect={(key) => openHistory({ period: key })}
       />
     </Card>
   );

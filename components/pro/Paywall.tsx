@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -12,24 +13,29 @@ import { useAppSelector } from '@/hooks/store';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectIsPro } from '@/lib/store/selectors';
+import type { IconName } from '@/lib/theme/iconSet';
 
-const BENEFITS = [
-  { id: 'history', icon: 'history' },
-  { id: 'themes', icon: 'palette-outline' },
-  { id: 'icons', icon: 'shape-outline' },
-  { id: 'family', icon: 'account-group-outline' },
-] as const;
+import { ColorSamples, IconSamples } from './ProPreview';
+
+function Benefit({ icon, text, children }: { icon: IconName; text: string; children?: ReactNode }) {
+  return (
+    <View accessible style={[layout.inset, layout.row]}>
+      <IconAvatar name={icon} />
+      <View style={[layout.fill, layout.stack]}>
+        <Text>{text}</Text>
+        {children}
+      </View>
+    </View>
+  );
+}
 
 export function Paywall() {
   const { t } = useTranslation();
   const isPro = useAppSelector(selectIsPro);
-  const {
-    kind,
-    product,
-    status: { step, result },
-    run,
-  } = usePaywall();
-  const running = result === 'running';
+  const isPending = useAppSelector((state) => state.session.isPurchasePending);
+  const { kind, product, running, failure, notice, run } = usePaywall();
+  // An owner needs no price, so failing to get one is nothing to report.
+  const shownFailure = isPro && failure?.step === 'price' ? null : failure;
 
   return (
     <Page title={t('pro.title')} onBack={goBack}>
@@ -43,30 +49,32 @@ export function Paywall() {
         {t(isPro ? 'pro.thanks' : 'pro.pitch')}
       </Text>
       <ListCard>
-        {BENEFITS.filter(({ id }) => id !== 'family' || product?.familyShareable).map(
-          ({ id, icon }) => (
-            <View key={id} accessible style={[layout.inset, layout.row]}>
-              <IconAvatar name={icon} />
-              <Text style={layout.fill}>{t(`pro.${id}`)}</Text>
-            </View>
-          ),
+        <Benefit icon="history" text={t('pro.history')} />
+        <Benefit icon="palette-outline" text={t('pro.themes')}>
+          <ColorSamples />
+        </Benefit>
+        <Benefit icon="shape-outline" text={t('pro.icons')}>
+          <IconSamples />
+        </Benefit>
+        {product?.familyShareable && (
+          <Benefit icon="account-group-outline" text={t('pro.family')} />
         )}
       </ListCard>
       {kind ? (
         <View style={layout.stack}>
           <HelperText centered type="info" testID="paywall-notice">
-            {(result === 'nothing' || (result === 'pending' && !isPro)) && t(`pro.${result}`)}
+            {notice ? t(`pro.${notice}`) : isPending && !isPro && t('pro.pending')}
           </HelperText>
-          {result === 'error' && (
+          {shownFailure && (
             <>
               <HelperText centered testID="paywall-error">
-                {t('pro.error')}
+                {t(`pro.failures.${shownFailure.reason}`)}
               </HelperText>
               <Button
                 testID="paywall-retry"
                 mode="outlined"
                 label={t('common.retry')}
-                onPress={() => run(step)}
+                onPress={() => run(shownFailure.step)}
               />
             </>
           )}
@@ -74,8 +82,8 @@ export function Paywall() {
             <Button
               testID="paywall-buy"
               label={product ? t('pro.buyFor', { price: product.price }) : t('pro.buy')}
-              loading={running && step !== 'restore'}
-              disabled={!product}
+              loading={running === 'buy' || running === 'price'}
+              disabled={!product || running === 'restore'}
               onPress={() => run('buy')}
             />
           )}
@@ -83,7 +91,8 @@ export function Paywall() {
             testID="paywall-restore"
             mode="text"
             label={t('pro.restore')}
-            loading={running && step === 'restore'}
+            loading={running === 'restore'}
+            disabled={running === 'buy'}
             onPress={() => run('restore')}
           />
           {kind === 'test' && (

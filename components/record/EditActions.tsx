@@ -1,32 +1,52 @@
-import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
-import { refOf } from '@/lib/domain/ledger';
+import { Touchable } from '@/components/ui/Touchable';
+import { replaceWithShare } from '@/hooks/navigation';
+import { useAppSelector } from '@/hooks/store';
+import { dayOf, type Day } from '@/lib/domain/days';
 import type { Skip } from '@/lib/domain/model';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { usePalette } from '@/lib/theme/usePalette';
+import { selectToday } from '@/lib/store/selectors';
 
-type Props = { skip: Skip; onRepeat: () => void; onDelete: () => void };
+import { QuietLabel } from './QuietLabel';
 
-export function EditActions({ skip, onRepeat, onDelete }: Props) {
+type Props = {
+  skip: Skip;
+  selectedDay: Day | null;
+  canRepeat: boolean;
+  onRepeat: () => void;
+  onDelete: () => void;
+};
+
+export function EditActions({ skip, selectedDay, canRepeat, onRepeat, onDelete }: Props) {
   const { t } = useTranslation();
-  const { danger } = usePalette();
+  const today = useAppSelector(selectToday);
+  // An untouched date means now, which the button has to say if the sheet shows another day.
+  const repeatsOnShownDay = selectedDay !== null || dayOf(skip.occurredAt) === today;
+
   return (
-    <ChipRow centered>
-      <Chip
-        testID="record-delete"
-        icon="trash-can-outline"
-        iconColor={danger}
-        label={t('common.delete')}
-        onPress={onDelete}
-      />
-      <Chip testID="record-again" label={t('record.again')} onPress={onRepeat} />
-      <Chip
-        testID="record-share"
-        label={t('common.share')}
-        onPress={() => router.replace({ pathname: '/share', params: refOf(skip) })}
-      />
-    </ChipRow>
+    <View style={styles.row}>
+      <Touchable testID="record-delete" onPress={onDelete}>
+        <QuietLabel icon="trash-can-outline" label={t('common.delete')} danger />
+      </Touchable>
+      <Touchable testID="record-again" disabled={!canRepeat} onPress={onRepeat}>
+        <QuietLabel
+          icon="repeat"
+          label={t(repeatsOnShownDay ? 'record.again' : 'record.againToday')}
+        />
+      </Touchable>
+      <Touchable testID="record-share" onPress={() => replaceWithShare(skip)}>
+        <QuietLabel icon="share-variant" label={t('common.share')} />
+      </Touchable>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    marginHorizontal: -8,
+  },
+});

@@ -1,11 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-actions-sheet';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/store';
-import { goalTitle } from '@/lib/domain/goals';
+import { goalTitle, selectableGoals } from '@/lib/domain/goals';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectGoals } from '@/lib/store/selectors';
 
@@ -17,9 +16,7 @@ type Props = {
 
 export function GoalPanel({ selectedId, keptId, onSelect }: Props) {
   const { t } = useTranslation();
-  const goals = useAppSelector(selectGoals).filter(
-    ({ id, status }) => status !== 'archived' || id === keptId,
-  );
+  const goals = selectableGoals(useAppSelector(selectGoals), keptId);
   return (
     <ScrollView style={styles.panel} keyboardShouldPersistTaps="handled">
       <Text variant="bodySmall" color="muted" style={styles.label}>

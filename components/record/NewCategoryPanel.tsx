@@ -1,48 +1,63 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { CategoryNameField } from '@/components/categories/CategoryNameField';
+import { CategoryPresets } from '@/components/categories/CategoryPresets';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
-import { TextField } from '@/components/ui/TextField';
 import { useAppSelector } from '@/hooks/store';
 import { useSubmit } from '@/hooks/useSubmit';
 import { GENERIC_ICON } from '@/lib/domain/appearance';
 import { leastUsedColor } from '@/lib/domain/categories';
-import { TEXT_LIMITS } from '@/lib/domain/text';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectCategories } from '@/lib/store/selectors';
 import { addCategory } from '@/lib/store/thunks/categories';
 
-type Props = { onAdded: (id: string) => void; onCancel: () => void };
+type Props = {
+  name: string;
+  onChangeName: (name: string) => void;
+  onClose: (addedId?: string) => void;
+};
 
-export function NewCategoryPanel({ onAdded, onCancel }: Props) {
+export function NewCategoryPanel({ name, onChangeName, onClose }: Props) {
   const { t } = useTranslation();
   const { busy, message, submit, clearError } = useSubmit();
   const colorKey = useAppSelector((state) => leastUsedColor(selectCategories(state)));
-  const [name, setName] = useState('');
-  const add = () => submit(addCategory({ name, colorKey, iconKey: GENERIC_ICON }, onAdded));
+  const [iconKey, setIconKey] = useState(GENERIC_ICON);
+  const add = () => submit(addCategory({ name, colorKey, iconKey }, onClose));
+
+  function rename(text: string) {
+    onChangeName(text);
+    clearError();
+  }
 
   return (
     <>
-      <TextField
-        flush
-        autoFocus
-        testID="category-name"
-        label={t('categories.addTitle')}
-        placeholder={t('categories.nameExample')}
-        limit={TEXT_LIMITS.categoryName}
-        value={name}
-        error={message}
-        errorId="category-error"
-        submitBehavior="submit"
-        onSubmitEditing={add}
-        onChangeText={(text) => {
-          setName(text);
-          clearError();
-        }}
-      />
-      <View style={layout.row}>
-        <Button mode="text" label={t('common.cancel')} onPress={onCancel} />
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller}>
+        <CategoryNameField
+          flush
+          autoFocus
+          label={t('categories.addTitle')}
+          value={name}
+          error={message}
+          submitBehavior="submit"
+          onSubmitEditing={add}
+          onChangeText={rename}
+        />
+        <CategoryPresets
+          onSelect={(preset) => {
+            rename(preset.name);
+            setIconKey(preset.iconKey);
+          }}
+        />
+      </ScrollView>
+      <View style={[layout.row, styles.buttons]}>
+        <Button
+          mode="text"
+          testID="category-cancel"
+          label={t('common.cancel')}
+          onPress={() => onClose()}
+        />
         <Button
           testID="category-save"
           label={t('common.add')}
@@ -54,3 +69,8 @@ export function NewCategoryPanel({ onAdded, onCancel }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 1 },
+  buttons: { paddingTop: 6 },
+});

@@ -2,7 +2,14 @@ import { FloatingButton } from '@/components/ui/FloatingButton';
 import { openBlankRecord } from '@/hooks/navigation';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-export function RecordButton({ testID }: { testID: string }) {
+export function RecordButton({ testID, docked }: { testID: string; docked?: boolean }) {
   const { t } = useTranslation();
-  return <FloatingButton testID={testID} label={t('record.open')} onPress={openBlankRecord} />;
+  return (
+    <FloatingButton
+      testID={testID}
+      docked={docked}
+      label={t('record.open')}
+      onPress={openBlankRecord}
+    />
+  );
 }

@@ -1,99 +1,137 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { HelperText } from '@/components/ui/HelperText';
 import { goBack } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/store';
-import { useRecordDraft, type RecordParams } from '@/hooks/useRecordDraft';
+import { useRecordDraft, type RecordDraft, type RecordParams } from '@/hooks/useRecordDraft';
 import { useSubmit } from '@/hooks/useSubmit';
+import { findFavorite } from '@/lib/domain/chips';
 import { refOf } from '@/lib/domain/ledger';
-import { formatYen, LARGE_AMOUNT } from '@/lib/domain/money';
-import { fitsLength, TEXT_LIMITS } from '@/lib/domain/text';
+import { LIMITS, type Skip } from '@/lib/domain/model';
+import { isAmount } from '@/lib/domain/money';
+import { padTotal } from '@/lib/domain/pad';
+import { fitsLength, noteFrom, TEXT_LIMITS } from '@/lib/domain/text';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { HardwareKeys } from '@/lib/platform/HardwareKeys';
-import { selectHistoryStart } from '@/lib/store/selectors';
+import { selectUserData } from '@/lib/store/selectors';
+import { saveChip } from '@/lib/store/thunks/chips';
 import type { WriteThunk } from '@/lib/store/thunks/commit';
-import { deleteSkip, editSkip, recordSkip, repeatSkip } from '@/lib/store/thunks/skips';
+import { deleteSkip, editSkip, recordSkip } from '@/lib/store/thunks/skips';
 
 import { AmountHeader } from './AmountHeader';
-import { CategoryChips } from './CategoryChips';
+import { CategoryGrid } from './CategoryGrid';
 import { DetailsRow, type Panel } from './DetailsRow';
 import { EditActions } from './EditActions';
 import { GoalPanel } from './GoalPanel';
 import { NewCategoryPanel } from './NewCategoryPanel';
 import { NotePanel } from './NotePanel';
 import { NumberPad } from './NumberPad';
+import { useConfirmedSave } from './useConfirmedSave';
 import { UsualAmounts } from './UsualAmounts';
 
-type Props = { params: RecordParams; onTypedText: (typed: boolean) => void; onDone: () => void };
+type Props = {
+  params: RecordParams;
+  onDirtyChange: (isDirty: boolean) => void;
+  onDone: () => void;
+};
 
-export function RecordForm({ params, onTypedText, onDone }: Props) {
+export function RecordForm({ params, onDirtyChange, onDone }: Props) {
   const { t } = useTranslation();
-  const { draft, editing, hasTypedNote, change, pressKey } = useRecordDraft(params);
+  const { skip, chip, initial, draft, isDirty, change, pressKey, offerAmount } =
+    useRecordDraft(params);
   const { busy, message, submit } = useSubmit();
-
-  const historyStart = useAppSelector(selectHistoryStart);
+  const { confirmThen, dialog } = useConfirmedSave();
+  const favorites = useAppSelector((state) => selectUserData(state).favorites);
   const [panel, setPanel] = useState<Panel>('pad');
-  const [unconfirmed, setUnconfirmed] = useState<{ saving: WriteThunk } | null>(null);
 
-  useEffect(() => onTypedText(hasTypedNote), [onTypedText, hasTypedNote]);
+  useEffect(() => onDirtyChange(isDirty), [onDirtyChange, isDirty]);
 
-  const { hint, ...fields } = draft;
-  const noteFits = fitsLength(draft.note.trim(), TEXT_LIMITS.note);
-  const canSave = draft.amountYen > 0 && noteFits;
-  const typing = panel === 'note' || panel === 'category';
+  const { categoryId, goalId, day, pinned } = draft;
+  const fields = {
+    amountYen: padTotal(draft.entry),
+    categoryId,
+    note: noteFrom(draft.note),
+    goalId,
+    day,
+    pinned,
+  };
+  const isFavorite = findFavorite(favorites, fields) !== undefined;
+  const blocker = findBlocker(draft);
+  const canSave = !blocker && fields.amountYen > 0;
+  const isTyping = panel === 'note' || panel === 'category';
   const showPad = () => setPanel('pad');
 
-  function saveWith(saving: WriteThunk) {
-    if (!canSave) return;
-    if (draft.amountYen >= LARGE_AMOUNT && draft.amountYen !== editing?.amountYen)
-      setUnconfirmed({ saving });
-    else void submit(saving, onDone);
+  function saveWith(thunk: WriteThunk, previous?: Skip) {
+    const isAsked = isFavorite && !previous;
+    if (canSave)
+      confirmThen({ ...fields, previous, isFavorite: isAsked }, () => submit(thunk, onDone));
   }
 
-  const save = () => saveWith(editing ? editSkip(refOf(editing), fields) : recordSkip(fields));
-  const error = (hint && t(`record.${hint}`)) || (!noteFits && t('record.noteTooLong')) || message;
+  function save() {
+    if (chip) saveWith(saveChip(chip, fields));
+    else if (skip) saveWith(editSkip(refOf(skip), fields), skip);
+    else saveWith(recordSkip(fields));
+  }
 
+  function togglePin() {
+    if (pinned !== undefined) change({ pinned: undefined });
+    else if (!isFavorite && favorites.length >= LIMITS.favorites)
+      change({ hint: 'tooManyFavorites' });
+    else change({ pinned: !isFavorite });
+  }
+
+  const reason = draft.hint ?? blocker;
   return (
     <>
       <HardwareKeys
-        pad={typing ? undefined : { onKey: pressKey, onEnter: save }}
+        pad={isTyping || dialog ? undefined : { onKey: pressKey, onEnter: save }}
         onEscape={goBack}
       />
-      <AmountHeader yen={draft.amountYen} onPress={showPad} />
-      {!typing &&
-        (editing ? (
-          <EditActions
-            skip={editing}
-            onRepeat={() => saveWith(repeatSkip(fields))}
-            onDelete={() => submit(deleteSkip(refOf(editing)), onDone)}
-          />
-        ) : (
-          <UsualAmounts categoryId={draft.categoryId} onChange={change} />
-        ))}
-      <CategoryChips
-        selectedId={draft.categoryId}
-        keptId={editing?.categoryId}
-        onChange={change}
-        onPanel={setPanel}
+      <AmountHeader
+        title={skip ? t('record.editTitle') : chip && t('chips.editTitle')}
+        entry={draft.entry}
+        pin={chip ? undefined : { isOn: pinned ?? isFavorite, onToggle: togglePin }}
+        onPress={showPad}
       />
+      <HelperText centered testID="record-error">
+        {reason ? t(`record.${reason}`) : message}
+      </HelperText>
+      {skip && !isTyping && (
+        <EditActions
+          skip={skip}
+          selectedDay={day}
+          canRepeat={canSave}
+          onRepeat={() => saveWith(recordSkip(fields, { via: 'repeat' }))}
+          onDelete={() => submit(deleteSkip(refOf(skip)), onDone)}
+        />
+      )}
       {panel === 'category' ? (
         <NewCategoryPanel
-          onCancel={showPad}
-          onAdded={(categoryId) => {
-            change({ categoryId });
+          name={draft.newCategoryName}
+          onChangeName={(newCategoryName) => change({ newCategoryName })}
+          onClose={(addedId = categoryId) => {
+            change({ categoryId: addedId, newCategoryName: '' });
             showPad();
           }}
         />
       ) : (
         <>
+          <CategoryGrid
+            selectedId={categoryId}
+            keptId={initial.categoryId}
+            onChange={change}
+            onPanel={setPanel}
+          />
+          {!skip && !isTyping && <UsualAmounts categoryId={categoryId} onSelect={offerAmount} />}
           <DetailsRow
-            selectedDay={draft.day}
-            storedAt={editing?.occurredAt}
-            goalId={draft.goalId}
-            hasNote={draft.note.trim() !== ''}
+            noteOnly={chip !== undefined}
+            selectedDay={day}
+            isDayRefused={draft.isDayRefused}
+            storedAt={skip?.occurredAt}
+            goalId={goalId}
+            note={panel === 'note' ? null : fields.note}
             panel={panel}
             onChange={change}
             onPanel={setPanel}
@@ -102,48 +140,34 @@ export function RecordForm({ params, onTypedText, onDone }: Props) {
           {panel === 'note' && <NotePanel note={draft.note} onChange={change} onDone={showPad} />}
           {panel === 'goal' && (
             <GoalPanel
-              selectedId={draft.goalId}
-              keptId={editing?.goalId}
-              onSelect={(goalId) => {
-                change({ goalId });
+              selectedId={goalId}
+              keptId={skip?.goalId}
+              onSelect={(id) => {
+                change({ goalId: id });
                 showPad();
               }}
             />
           )}
-          <View style={styles.foot}>
-            <HelperText centered testID="record-error">
-              {error}
-            </HelperText>
-            <HelperText centered type="info">
-              {!error && draft.day !== null && draft.day < historyStart && t('record.beforeWindow')}
-            </HelperText>
-            <Button
-              testID="record-save"
-              label={t('common.save')}
-              disabled={!canSave}
-              loading={busy}
-              onPress={save}
-            />
-          </View>
+          <Button
+            testID="record-save"
+            label={t('common.save')}
+            disabled={!canSave}
+            loading={busy}
+            onPress={save}
+            style={styles.save}
+          />
         </>
       )}
-      {unconfirmed && (
-        <ConfirmDialog
-          title={t('record.largeTitle', { amount: formatYen(draft.amountYen) })}
-          body={t('record.largeBody')}
-          onCancel={() => setUnconfirmed(null)}
-          confirm={{
-            label: t('common.save'),
-            testID: 'record-confirm',
-            onPress: () => {
-              setUnconfirmed(null);
-              void submit(unconfirmed.saving, onDone);
-            },
-          }}
-        />
-      )}
+      {dialog}
     </>
   );
 }
 
-const styles = StyleSheet.create({ foot: { gap: 6, paddingTop: 6 } });
+/** Why the draft cannot be saved, apart from having no amount yet. */
+function findBlocker({ entry, note, isDayRefused }: RecordDraft) {
+  if (entry.earlier.length > 0 && !isAmount(padTotal(entry))) return 'sumOutOfRange';
+  if (isDayRefused) return 'dayRefused';
+  return fitsLength(note.trim(), TEXT_LIMITS.note) ? null : 'noteTooLong';
+}
+
+const styles = StyleSheet.create({ save: { marginTop: 6 } });

@@ -12,26 +12,25 @@ import { RecordForm } from './RecordForm';
 /** The draft lives in the form, so that a key press does not redraw the sheet around it. */
 export function RecordSheet({ params }: { params: RecordParams }) {
   const { t } = useTranslation();
-  const [hasTypedText, setHasTypedText] = useState(false);
-  const guard = useDiscardGuard(hasTypedText);
+  const [isDirty, setIsDirty] = useState(false);
+  const guard = useDiscardGuard(isDirty);
 
-  // A link that arrives while the sheet is open starts it afresh, unless that would lose typed text.
+  // A link that arrives while the sheet is open starts it afresh, unless that would lose changes.
   const link = JSON.stringify(params);
   const [links, setLinks] = useState({ latest: link, followed: link });
-  if (link !== links.latest)
-    setLinks({ latest: link, followed: hasTypedText ? links.followed : link });
+  if (link !== links.latest) setLinks({ latest: link, followed: isDirty ? links.followed : link });
 
   return (
     <>
       <BottomSheet
         label={t(params.id ? 'record.editTitle' : 'record.title')}
-        guarded={hasTypedText}
+        guarded={isDirty}
         onClose={goBack}
       >
         <RecordForm
           key={links.followed}
           params={params}
-          onTypedText={setHasTypedText}
+          onDirtyChange={setIsDirty}
           onDone={guard.leave}
         />
       </BottomSheet>

@@ -1,50 +1,50 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { useAppSelector } from '@/hooks/store';
+import { useAppStore } from '@/hooks/store';
+import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
 import { usualAmounts } from '@/lib/domain/habits';
 import { formatYen } from '@/lib/domain/money';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { selectLedger, selectToday } from '@/lib/store/selectors';
+import { selectLedger, selectRecordCount, selectToday } from '@/lib/store/selectors';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
-type Props = { categoryId: string; onChange: (changes: { amountYen: number }) => void };
+type Props = { categoryId: string; onSelect: (yen: number) => void };
 
 /** Keeps its height with or without amounts, so that changing category moves nothing. */
-export const UsualAmounts = memo(function UsualAmounts({ categoryId, onChange }: Props) {
+export const UsualAmounts = memo(function UsualAmounts({ categoryId, onSelect }: Props) {
   const { t } = useTranslation();
-  const amounts = usualAmounts(
-    useAppSelector(selectLedger),
-    useAppSelector(selectToday),
-    categoryId,
-  );
-  if (amounts.length === 0) {
-    return (
-      <View style={styles.prompt}>
-        <Text color="muted" centered maxFontSizeMultiplier={1.2}>
-          {t('record.prompt')}
+  const store = useAppStore();
+  const { icon, color } = useCategoryDisplay()(categoryId);
+  // Read once, so that the row holds still while the sheet saves and closes.
+  const [state] = useState(store.getState);
+  if (selectRecordCount(state) === 0) return null;
+  const amounts = usualAmounts(selectLedger(state), selectToday(state), categoryId);
+
+  return (
+    <ChipRow>
+      <View style={[layout.tightRow, styles.label]}>
+        <Icon name={icon} size={16} color={color} />
+        <Text variant="bodySmall" color="muted" maxFontSizeMultiplier={1.2}>
+          {t(amounts.length ? 'record.usual' : 'record.noUsual')}
         </Text>
       </View>
-    );
-  }
-  return (
-    <ChipRow centered>
-      <Text variant="bodySmall" color="muted" maxFontSizeMultiplier={1.4}>
-        {t('record.usual')}
-      </Text>
-      {amounts.map((amountYen) => (
+      {amounts.map((yen) => (
         <Chip
-          key={amountYen}
+          key={yen}
           testID="usual-amount"
-          label={formatYen(amountYen)}
-          onPress={() => onChange({ amountYen })}
+          label={formatYen(yen)}
+          tint={color}
+          onPress={() => onSelect(yen)}
         />
       ))}
     </ChipRow>
   );
 });
 
-const styles = StyleSheet.create({ prompt: { height: MIN_TOUCH_SIZE, justifyContent: 'center' } });
+const styles = StyleSheet.create({ label: { height: MIN_TOUCH_SIZE, paddingLeft: 4 } });

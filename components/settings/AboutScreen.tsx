@@ -1,19 +1,26 @@
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { ListCard } from '@/components/ui/Card';
 import { IconAvatar } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
+import { ListItem, SwitchItem } from '@/components/ui/ListItem';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { goBack } from '@/hooks/navigation';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useTranslation } from '@/lib/i18n/useTranslation';
+import { selectSettings } from '@/lib/store/selectors';
+import { changeSettings } from '@/lib/store/thunks/settings';
 
 export function AboutScreen() {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { diagnosticsEnabled } = useAppSelector(selectSettings);
   return (
     <Page title={t('settings.about')} onBack={goBack}>
-      <View style={layout.centre}>
+      <View style={layout.center}>
         <IconAvatar name="sprout" size={56} />
         <Text variant="titleMedium" centered>
           {t('common.appName')}
@@ -27,6 +34,20 @@ export function AboutScreen() {
             <Text color="muted">{t(`about.${promise}Body`)}</Text>
           </View>
         ))}
+      </ListCard>
+      <ListCard>
+        <ListItem
+          testID="about-privacy"
+          title={t('privacy.title')}
+          onPress={() => router.navigate('/settings/privacy')}
+        />
+        <SwitchItem
+          testID="settings-diagnostics"
+          title={t('settings.diagnostics')}
+          description={t('settings.diagnosticsHint')}
+          value={diagnosticsEnabled}
+          onValueChange={(value) => dispatch(changeSettings({ diagnosticsEnabled: value }))}
+        />
       </ListCard>
     </Page>
   );

@@ -8,18 +8,24 @@ import { ListItem, SwitchItem } from '@/components/ui/ListItem';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabPage } from '@/components/ui/TabPage';
 import { Text } from '@/components/ui/Text';
-import { openPaywall } from '@/hooks/navigation';
+import { openBackup, openPaywall } from '@/hooks/navigation';
 import { useAppSelector, useAppDispatch } from '@/hooks/store';
-import { WEEK_STARTS } from '@/lib/domain/days';
+import { dayOf, WEEK_STARTS } from '@/lib/domain/days';
+import { formatDate } from '@/lib/i18n/dates';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { selectIsPro, selectSettings } from '@/lib/store/selectors';
+import { selectDevice, selectIsPro, selectSettings } from '@/lib/store/selectors';
 import { changeSettings } from '@/lib/store/thunks/settings';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isPro = useAppSelector(selectIsPro);
-  const { themeColor, themeTone, weekStart, diagnosticsEnabled } = useAppSelector(selectSettings);
+  const { themeColor, themeTone, weekStart, openOnPad } = useAppSelector(selectSettings);
+  const lastExportAt = useAppSelector((state) => selectDevice(state).lastExportAt);
+  const lastExport = lastExportAt
+    ? t('backup.lastExport', { when: formatDate(t, dayOf(lastExportAt), 'dayYear') })
+    : t('backup.neverExported');
+
   return (
     <TabPage title={t('tabs.settings')}>
       <ListCard>
@@ -29,6 +35,12 @@ export function SettingsScreen() {
           title={t('categories.title')}
           description={t('settings.categoriesHint')}
           onPress={() => router.navigate('/settings/categories')}
+        />
+        <ListItem
+          testID="settings-chips"
+          left={<IconAvatar name="pin-outline" />}
+          title={t('chips.title')}
+          onPress={() => router.navigate('/chips')}
         />
         <ListItem
           testID="settings-theme"
@@ -41,6 +53,13 @@ export function SettingsScreen() {
           }
           right={isPro ? undefined : <Icon name="lock-outline" />}
           onPress={isPro ? () => router.navigate('/settings/theme') : openPaywall}
+        />
+        <SwitchItem
+          testID="settings-open-on-pad"
+          title={t('settings.openOnPad')}
+          description={t('settings.openOnPadHint')}
+          value={openOnPad}
+          onValueChange={(value) => dispatch(changeSettings({ openOnPad: value }))}
         />
         <View style={[layout.inset, layout.stack]}>
           <Text variant="titleSmall">{t('settings.weekStart')}</Text>
@@ -59,8 +78,8 @@ export function SettingsScreen() {
           testID="settings-backup"
           left={<IconAvatar name="database-outline" />}
           title={t('backup.title')}
-          description={t('settings.backupHint')}
-          onPress={() => router.navigate('/settings/backup')}
+          description={`${t('settings.backupHint')}\n${lastExport}`}
+          onPress={openBackup}
         />
         <ListItem
           testID="settings-pro"
@@ -69,18 +88,11 @@ export function SettingsScreen() {
           description={t(isPro ? 'pro.active' : 'settings.proHint')}
           onPress={openPaywall}
         />
-      </ListCard>
-      <ListCard>
-        <SwitchItem
-          testID="settings-diagnostics"
-          title={t('settings.diagnostics')}
-          description={t('settings.diagnosticsHint')}
-          value={diagnosticsEnabled}
-          onValueChange={(on) => dispatch(changeSettings({ diagnosticsEnabled: on }))}
-        />
         <ListItem
           testID="settings-about"
+          left={<IconAvatar name="information-outline" />}
           title={t('settings.about')}
+          description={t('settings.aboutHint')}
           onPress={() => router.navigate('/settings/about')}
         />
       </ListCard>

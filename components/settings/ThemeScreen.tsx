@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { ColorSamples, IconSamples } from '@/components/pro/ProPreview';
 import { ListCard } from '@/components/ui/Card';
 import { ColorPicker } from '@/components/ui/ColorPicker';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
@@ -47,7 +48,10 @@ export function ThemeScreen() {
           body={t('settings.themeLocked')}
           action={t('pro.see')}
           onPress={openPaywall}
-        />
+        >
+          <ColorSamples />
+          <IconSamples />
+        </EmptyMessage>
       )}
     </Page>
   );

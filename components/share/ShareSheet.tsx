@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-actions-sheet';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -11,23 +10,35 @@ import { layout } from '@/components/ui/layout';
 import { SwitchItem } from '@/components/ui/ListItem';
 import { Text } from '@/components/ui/Text';
 import { goBack } from '@/hooks/navigation';
-import { useSubmit } from '@/hooks/useSubmit';
 import { useTranslation } from '@/lib/i18n/useTranslation';
+import { deviceFiles } from '@/lib/platform/files/deviceFiles';
 import { HardwareKeys } from '@/lib/platform/HardwareKeys';
-import { shareCard } from '@/lib/store/thunks/share';
 import { RADIUS, MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
 import { ShareCard } from './ShareCard';
 import { useCardText, type ShareParams } from './useCardText';
 
+const PICTURE_PIXELS = 1080;
+
 export function ShareSheet({ params }: { params: ShareParams }) {
   const { t } = useTranslation();
-  const words = useCardText(params);
   const card = useRef<View>(null);
-  const { busy, message, submit } = useSubmit();
+  const [status, setStatus] = useState<'idle' | 'sharing' | 'failed'>('idle');
   const [hidesAmounts, setHidesAmounts] = useState(false);
   const [hidesTotal, setHidesTotal] = useState(false);
-  if (!words) return <NotFoundScreen />;
+  const text = useCardText(params, hidesAmounts);
+  if (!text) return <NotFoundScreen />;
+
+  async function share() {
+    if (!card.current) return;
+    setStatus('sharing');
+    setStatus(
+      await deviceFiles.sharePicture('savings-card.png', card.current, PICTURE_PIXELS).then(
+        () => 'idle' as const,
+        () => 'failed' as const,
+      ),
+    );
+  }
 
   return (
     <BottomSheet label={t('share.title')} onClose={goBack}>
@@ -41,7 +52,7 @@ export function ShareSheet({ params }: { params: ShareParams }) {
       <ScrollView style={styles.scroller}>
         {/* Rounded here and not on the card, so that the picture has no see-through corners. */}
         <View style={styles.frame}>
-          <ShareCard ref={card} words={words} hidesAmounts={hidesAmounts} hidesTotal={hidesTotal} />
+          <ShareCard ref={card} text={text} hidesTotal={hidesTotal} />
         </View>
         <SwitchItem
           testID="share-hide-amounts"
@@ -58,14 +69,14 @@ export function ShareSheet({ params }: { params: ShareParams }) {
       </ScrollView>
       <View style={layout.stack}>
         <HelperText centered testID="share-error">
-          {message}
+          {status === 'failed' && t('error.shareFailed')}
         </HelperText>
         <Button
           testID="share-send"
           icon="share-variant"
           label={t('common.share')}
-          loading={busy}
-          onPress={() => card.current && submit(shareCard(card.current))}
+          loading={status === 'sharing'}
+          onPress={share}
         />
       </View>
     </BottomSheet>
@@ -80,5 +91,5 @@ const styles = StyleSheet.create({
     paddingRight: MIN_TOUCH_SIZE,
   },
   scroller: { flexGrow: 0, flexShrink: 1 },
-  frame: { borderRadius: RADIUS, overflow: 'hidden' },
+  frame: { alignSelf: 'center', borderRadius: RADIUS, overflow: 'hidden' },
 });

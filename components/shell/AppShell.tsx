@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Provider } from 'react-redux';
 
+import { RecoveryScreen } from '@/components/backup/RecoveryScreen';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { useAppSelector } from '@/hooks/store';
 import { deviceServices } from '@/lib/platform/services';
@@ -8,7 +9,6 @@ import { createAppStore } from '@/lib/store/store';
 
 import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './ErrorBoundary';
-import { RecoveryScreen } from './RecoveryScreen';
 import { RootStack } from './RootStack';
 
 function Phase() {

@@ -1,11 +1,11 @@
 import { Component, useEffect, type ReactNode } from 'react';
 
-import { ExportButton } from '@/components/settings/ExportButton';
+import { ExportButton } from '@/components/backup/ExportButton';
 import { EmptyMessage } from '@/components/ui/EmptyMessage';
 import { Page } from '@/components/ui/Page';
 import { useAppDispatch } from '@/hooks/store';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { exportRescue } from '@/lib/store/thunks/backup';
+import { exportRescue } from '@/lib/store/thunks/recovery';
 import { track } from '@/lib/store/thunks/track';
 
 function CrashScreen({ onRetry }: { onRetry: () => void }) {
@@ -25,7 +25,7 @@ function CrashScreen({ onRetry }: { onRetry: () => void }) {
         testID="crash-rescue"
         mode="outlined"
         label={t('recovery.rescue')}
-        exporting={exportRescue}
+        exporting={() => exportRescue(t('recovery.standIn'))}
       />
     </Page>
   );

@@ -1,23 +1,24 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { SheetPreload } from '@/components/record/SheetPreload';
+import { ToastHost } from '@/components/toasts/ToastHost';
 import { DialogHost } from '@/components/ui/DialogHost';
-import { useHasPainted } from '@/hooks/useHasPainted';
+import { openBlankRecord } from '@/hooks/navigation';
+import { useAppStore } from '@/hooks/store';
 import { useLifecycle } from '@/hooks/useLifecycle';
-
-import { ToastHost } from './ToastHost';
+import { selectSettings } from '@/lib/store/selectors';
 
 const SHEET = {
   presentation: 'transparentModal',
-  animation: 'fade',
-  animationDuration: 120,
+  // The sheet slides by itself, and iOS ignores the duration of a modal's own animation.
+  animation: 'none',
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
 
 export function RootStack() {
   useLifecycle();
-  const hasPainted = useHasPainted();
+
   return (
     <GestureHandlerRootView>
       <Stack
@@ -29,7 +30,18 @@ export function RootStack() {
         <Stack.Screen name="share" options={SHEET} />
       </Stack>
       <ToastHost />
-      {hasPainted && <SheetPreload />}
+      <OpenOnPad />
     </GestureHandlerRootView>
   );
+}
+
+/** With the setting on, a launch goes to the pad, unless a link says where to go. */
+function OpenOnPad() {
+  const store = useAppStore();
+  const pathname = usePathname();
+  const onLaunch = useEffectEvent(() => {
+    if (pathname === '/' && selectSettings(store.getState()).openOnPad) openBlankRecord();
+  });
+  useEffect(() => onLaunch(), []);
+  return null;
 }

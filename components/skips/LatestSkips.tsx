@@ -1,41 +1,55 @@
-import { View } from 'react-native';
-
+import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { useOpenHistory } from '@/hooks/useOpenHistory';
+import { useDateText } from '@/hooks/useDateText';
 import { useSkipList } from '@/hooks/useSkipList';
+import { useTabLinks } from '@/hooks/useTabLinks';
+import { dayOf } from '@/lib/domain/days';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { LockedBanner } from './LockedBanner';
-import { SkipItem } from './SkipItem';
+import { SkipRow } from './SkipRow';
 
 const SHOWN = 5;
 
+type Props = { list: string; categoryId?: string | null; onSelect?: () => void };
+
 /** The last few records, overall or of one category, and the way to the rest. */
-export function LatestSkips({
-  list,
-  categoryId = null,
-}: {
-  list: string;
-  categoryId?: string | null;
-}) {
+export function LatestSkips({ list, categoryId = null, onSelect }: Props) {
   const { t } = useTranslation();
-  const openHistory = useOpenHistory();
+  const dates = useDateText();
+  const { openHistory } = useTabLinks();
   const { rows, lockedCount } = useSkipList(SHOWN, { categoryId });
+
   return (
     <Section
       title={t('history.latest')}
-      link={{
-        label: t('common.viewAll'),
-        testID: `${list}-all`,
-        onPress: () => openHistory({ categoryId }),
-      }}
+      links={[
+        onSelect &&
+          rows.length > 0 && {
+            label: t('categories.select'),
+            testID: `${list}-select`,
+            onPress: onSelect,
+          },
+        {
+          label: t('common.viewAll'),
+          testID: `${list}-all`,
+          onPress: () => openHistory({ categoryId }),
+        },
+      ]}
     >
-      <View>
-        {rows.map((row) => (
-          <SkipItem key={row.skip.id} {...row} list={list} />
-        ))}
-        <LockedBanner count={lockedCount} list={list} />
-      </View>
+      {rows.length > 0 && (
+        <ListCard>
+          {rows.map(({ skip }) => (
+            <SkipRow
+              key={skip.id}
+              skip={skip}
+              testID={`${list}-row`}
+              dayText={dates.heading(dayOf(skip.occurredAt))}
+            />
+          ))}
+        </ListCard>
+      )}
+      <LockedBanner count={lockedCount} list={list} />
     </Section>
   );
 }

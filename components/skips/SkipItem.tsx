@@ -1,23 +1,22 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconAvatar } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
-import { ListItem } from '@/components/ui/ListItem';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { Text } from '@/components/ui/Text';
-import { openSkip } from '@/hooks/navigation';
 import { useAppDispatch } from '@/hooks/store';
-import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
 import { useDateText } from '@/hooks/useDateText';
-import { clockOf, dayOf, type Day } from '@/lib/domain/days';
+import { dayOf, type Day } from '@/lib/domain/days';
 import { refOf } from '@/lib/domain/ledger';
 import type { ListedSkip } from '@/lib/domain/listing';
+import type { Skip } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
-import { useTranslation } from '@/lib/i18n/useTranslation';
 import { withErrorToast } from '@/lib/store/thunks/commit';
 import { deleteSkip } from '@/lib/store/thunks/skips';
 import { RADIUS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
+
+import { SkipRow } from './SkipRow';
 
 function DayHeading({ day, yen, testID }: { day: Day; yen: number; testID: string }) {
   const dates = useDateText();
@@ -34,35 +33,23 @@ function DayHeading({ day, yen, testID }: { day: Day; yen: number; testID: strin
 type Props = ListedSkip & {
   /** Test ids are `<list>-row` and `<list>-day-total`. */
   list: string;
-  swipes?: boolean;
+  isSelected?: boolean;
+  onToggle?: (skip: Skip) => void;
 };
 
 /** One record, with its share of the day's card, so that a virtual list can mount rows singly. */
-export function SkipItem({ skip, dayYen, endsDay, list, swipes }: Props) {
-  const { t } = useTranslation();
+export const SkipItem = memo(function SkipItem({
+  skip,
+  dayYen,
+  endsDay,
+  list,
+  isSelected = false,
+  onToggle,
+}: Props) {
   const { card, line } = usePalette();
   const dispatch = useAppDispatch();
-  const { name, icon, color } = useCategoryDisplay()(skip.categoryId);
-  const time = clockOf(skip.occurredAt);
   const remove = () => dispatch(withErrorToast(deleteSkip(refOf(skip))));
-
-  const row = (
-    <ListItem
-      testID={`${list}-row`}
-      title={name}
-      description={skip.note ? `${time} · ${skip.note}` : time}
-
-      left={<IconAvatar name={icon} color={color} />}
-      right={
-        <Text variant="titleSmall" color="money" maxFontSizeMultiplier={1.3} style={layout.digits}>
-          {formatYen(skip.amountYen)}
-        </Text>
-      }
-      accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-      onAccessibilityAction={remove}
-      onPress={() => openSkip(skip)}
-    />
-  );
+  const testID = `${list}-row`;
 
   return (
     <View>
@@ -77,11 +64,21 @@ export function SkipItem({ skip, dayYen, endsDay, list, swipes }: Props) {
           { backgroundColor: card, borderColor: line },
         ]}
       >
-        {swipes ? <SwipeToDelete onDelete={remove}>{row}</SwipeToDelete> : row}
+        {onToggle ? (
+          <SkipRow
+            skip={skip}
+            testID={testID}
+            selection={{ isSelected, onToggle: () => onToggle(skip) }}
+          />
+        ) : (
+          <SwipeToDelete itemKey={skip.id} onDelete={remove}>
+            <SkipRow skip={skip} testID={testID} onDelete={remove} />
+          </SwipeToDelete>
+        )}
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { paddingTop: 6, paddingBottom: 8 },

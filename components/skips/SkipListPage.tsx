@@ -1,50 +1,72 @@
-import { useState, type ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { PageFrame } from '@/components/ui/Page';
+import { PageFrame, type PageFrameProps } from '@/components/ui/PageFrame';
 import { useSkipList } from '@/hooks/useSkipList';
 import type { DayRange } from '@/lib/domain/days';
+import type { ListedSkip } from '@/lib/domain/listing';
+import type { Skip } from '@/lib/domain/model';
 import type { SkipFilter } from '@/lib/domain/totals';
 
 import { LockedBanner } from './LockedBanner';
 import { SkipItem } from './SkipItem';
 
-type Props = SkipFilter & {
-  title: string;
-  list: string;
-  range?: DayRange;
-  header: ReactNode;
-  /** Shown when nothing is listed and nothing is held back. */
-  empty: ReactNode;
-  floating?: ReactNode;
-  onBack?: () => void;
-};
+type Props = SkipFilter &
+  PageFrameProps & {
+    list: string;
+    range?: DayRange;
+    header: ReactNode;
+    /** Shown when nothing is listed and nothing is held back. */
+    empty?: ReactNode;
+    /** Makes the rows checkboxes. */
+    selection?: { ids: { has(id: string): boolean }; onToggle: (skip: Skip) => void };
+    listRef?: Ref<FlashListRef<ListedSkip>>;
+  };
 
-// A screenful is drawn at once, and the rest follows as the list asks for it.
-const FIRST_ROWS = 9;
 const BATCH = 100;
 
 /** A page of records of any length: rows are read in batches, and only those near the view are mounted. */
-export function SkipListPage({ list, range, categoryId, goalId, header, empty, ...frame }: Props) {
+export function SkipListPage({
+  list,
+  range,
+  categoryId,
+  goalId,
+  header,
+  empty,
+  selection,
+  listRef,
+  ...frame
+}: Props) {
   const query = [range?.from, range?.to, categoryId, goalId].join();
-  const [read, setRead] = useState({ query, limit: FIRST_ROWS });
-  if (read.query !== query) setRead({ query, limit: FIRST_ROWS });
+  const [read, setRead] = useState({ query, limit: BATCH });
+  if (read.query !== query) setRead({ query, limit: BATCH });
   const { limit } = read;
   const { rows, lockedCount } = useSkipList(limit, { categoryId, goalId }, range);
+
   return (
     <PageFrame {...frame}>
-      {(heading, scroller) => (
-        <Animated.FlatList
-          {...scroller}
+      {({ heading, scrollY, scrollProps }) => (
+        <FlashList
+          {...scrollProps}
+          ref={listRef}
           testID={`${list}-list`}
           data={rows}
           keyExtractor={({ skip }) => skip.id}
-          renderItem={({ item }) => <SkipItem {...item} list={list} swipes />}
-          initialNumToRender={FIRST_ROWS}
-          maxToRenderPerBatch={4}
-          windowSize={3}
+          renderItem={({ item }) => (
+            <SkipItem
+              {...item}
+              list={list}
+              isSelected={selection?.ids.has(item.skip.id)}
+              onToggle={selection?.onToggle}
+            />
+          )}
+          // Holding the first row in place would hide a new record above it.
+          maintainVisibleContentPosition={{ disabled: true }}
+          drawDistance={120}
+          onScroll={({ nativeEvent }) => scrollY.setValue(nativeEvent.contentOffset.y)}
           onEndReachedThreshold={3}
-          onEndReached={() => setRead({ query, limit: rows.length + BATCH })}
+          onEndReached={() => rows.length === limit && setRead({ query, limit: 2 * limit })}
           ListHeaderComponent={
             <View style={styles.header}>
               {heading}

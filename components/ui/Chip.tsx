@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/lib/theme/iconSet';
+import { translucent } from '@/lib/theme/palette';
 import { themedStyles } from '@/lib/theme/themedStyles';
 import { RADIUS, MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
@@ -9,20 +10,30 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type FaceProps = {
+type ContentProps = {
   label: string;
   icon?: IconName;
   iconColor?: string;
-  selected?: boolean; /** For a chip that is stretched anyway. */
+  selected?: boolean;
+  /** Fills it with a category's colour, to show that it belongs to that one. */
+  tint?: string;
+  /** For a chip that is stretched anyway. */
   snug?: boolean;
 };
 
 /** The drawn pill alone, for a control that brings its own touch handling. */
-export function ChipContent({ label, icon, iconColor, selected, snug }: FaceProps) {
+export function ChipContent({ label, icon, iconColor, selected, tint, snug }: ContentProps) {
   const { onControl } = usePalette();
   const fills = useFills();
   return (
-    <View style={[styles.face, snug && styles.snug, selected ? fills.selected : fills.resting]}>
+    <View
+      style={[
+        styles.face,
+        snug && styles.snug,
+        selected ? fills.selected : fills.resting,
+        tint !== undefined && { backgroundColor: translucent(tint), borderColor: 'transparent' },
+      ]}
+    >
       {icon && <Icon name={icon} size={18} color={selected ? onControl : iconColor} />}
       <Text
         variant="labelLarge"
@@ -37,16 +48,20 @@ export function ChipContent({ label, icon, iconColor, selected, snug }: FaceProp
   );
 }
 
-/** With `selected` set either way it is one of a set of choices. Without, it is a button. */
+/**
+ * With `selected` set either way it is one of a set of choices. Without, it is a button.
+ * Paper's chip cuts a long name, and cannot tell a browser that it is selected.
+ */
 export function Chip({
   label,
   icon,
   iconColor,
   selected,
+  tint,
   snug,
   style,
   ...rest
-}: FaceProps & TouchableProps) {
+}: ContentProps & TouchableProps) {
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
@@ -59,6 +74,7 @@ export function Chip({
         icon={icon}
         iconColor={iconColor}
         selected={selected}
+        tint={tint}
         snug={snug}
       />
     </Touchable>

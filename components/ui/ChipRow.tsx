@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { GUTTER } from '@/lib/theme/tokens';
 
-type Props = { children: ReactNode; inset?: number; centered?: boolean; ref?: Ref<ScrollView> };
+type Props = { children: ReactNode; inset?: number; ref?: Ref<ScrollView> };
 
 /** One line of chips that scrolls sideways, out to the edge of its container. */
-export function ChipRow({ children, inset = GUTTER, centered, ref }: Props) {
+export function ChipRow({ children, inset = GUTTER, ref }: Props) {
   return (
     <ScrollView
       ref={ref}
@@ -14,11 +14,7 @@ export function ChipRow({ children, inset = GUTTER, centered, ref }: Props) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.strip, { marginHorizontal: -inset }]}
-      contentContainerStyle={[
-        styles.chips,
-        centered && styles.centered,
-        { paddingHorizontal: inset },
-      ]}
+      contentContainerStyle={[styles.chips, { paddingHorizontal: inset }]}
     >
       {children}
     </ScrollView>
@@ -28,5 +24,4 @@ export function ChipRow({ children, inset = GUTTER, centered, ref }: Props) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   chips: { alignItems: 'center', gap: 6 },
-  centered: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/lib/theme/iconSet';
@@ -14,10 +15,11 @@ type Props = {
   action: string;
   testID?: string;
   onPress: () => void;
+  children?: ReactNode;
 };
 
 /** What a screen shows when it has nothing to list: why, and what to do next. */
-export function EmptyMessage({ icon, title, body, action, testID, onPress }: Props) {
+export function EmptyMessage({ icon, title, body, action, testID, onPress, children }: Props) {
   return (
     <Card padded style={styles.card}>
       <IconAvatar name={icon} size={48} />
@@ -29,6 +31,7 @@ export function EmptyMessage({ icon, title, body, action, testID, onPress }: Pro
       <Text color="muted" centered>
         {body}
       </Text>
+      {children}
       <Button testID={testID} label={action} onPress={onPress} />
     </Card>
   );

@@ -6,19 +6,26 @@ import { GUTTER, TYPOGRAPHY } from '@/lib/theme/tokens';
 
 import { iconSource } from './Icon';
 
-type Props = { label: string; testID: string; onPress: () => void };
+type Props = {
+  label: string;
+  testID: string; /** In a band of its own under the page, where it covers nothing. */
+  docked?: boolean;
+  onPress: () => void;
+};
 
-export function FloatingButton({ label, testID, onPress }: Props) {
+export function FloatingButton({ label, testID, docked, onPress }: Props) {
   return (
     <FAB
       animated={false}
+      mode={docked ? 'flat' : 'elevated'}
+      customSize={docked ? 48 : undefined}
       icon={iconSource('plus')}
       label={label}
       labelMaxFontSizeMultiplier={1.6}
       testID={testID}
       theme={THEME}
       onPress={useGuardedPress(() => onPress())}
-      style={styles.button}
+      style={docked ? styles.docked : styles.floating}
     />
   );
 }
@@ -26,5 +33,6 @@ export function FloatingButton({ label, testID, onPress }: Props) {
 const THEME = { fonts: { labelLarge: TYPOGRAPHY.titleSmall } };
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', right: GUTTER, bottom: GUTTER, borderRadius: 28 },
+  docked: { marginHorizontal: GUTTER, marginVertical: 6, borderRadius: 28 },
+  floating: { position: 'absolute', right: GUTTER, bottom: GUTTER, borderRadius: 28 },
 });

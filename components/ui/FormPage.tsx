@@ -1,18 +1,17 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/hooks/navigation';
 import type { DiscardGuard } from '@/hooks/useDiscardGuard';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { GAP, GUTTER } from '@/lib/theme/tokens';
-import { usePalette } from '@/lib/theme/usePalette';
+import { GUTTER } from '@/lib/theme/tokens';
 
 import { Button } from './Button';
 import { DiscardDialog } from './DiscardDialog';
 import { HelperText } from './HelperText';
 import { layout } from './layout';
 import { Page } from './Page';
+import { PageFooter } from './PageFooter';
 import { InvalidFieldsContext } from './useRevealedOnSubmit';
 
 type Props = {
@@ -30,8 +29,6 @@ type Props = {
 /** A form with a fixed Cancel and Save. It asks before dropping changes, and shows why Save was refused. */
 export function FormPage({ title, name, guard, saving, error, onSave, children }: Props) {
   const { t } = useTranslation();
-  const { line } = usePalette();
-  const { bottom } = useSafeAreaInsets();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const [invalidFields] = useState(() => new Set<View>());
@@ -59,7 +56,7 @@ export function FormPage({ title, name, guard, saving, error, onSave, children }
       onBack={goBack}
       scrollRef={scroller}
       footer={
-        <View style={[styles.footer, { borderColor: line, paddingBottom: GAP + bottom }]}>
+        <PageFooter>
           <HelperText testID={`${name}-error`}>{error}</HelperText>
           <View style={[layout.row, styles.buttons]}>
             <Button mode="text" label={t('common.cancel')} onPress={goBack} style={layout.shrink} />
@@ -71,7 +68,7 @@ export function FormPage({ title, name, guard, saving, error, onSave, children }
               style={styles.save}
             />
           </View>
-        </View>
+        </PageFooter>
       }
     >
       <View ref={content} collapsable={false} style={styles.content}>
@@ -84,7 +81,6 @@ export function FormPage({ title, name, guard, saving, error, onSave, children }
 
 const styles = StyleSheet.create({
   content: { gap: GUTTER },
-  footer: { borderTopWidth: 1, paddingHorizontal: GUTTER, paddingTop: GAP, gap: 8 },
   buttons: { justifyContent: 'flex-end' },
   save: { minWidth: 120 },
 });

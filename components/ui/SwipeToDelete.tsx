@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -8,21 +8,18 @@ import { usePalette } from '@/lib/theme/usePalette';
 
 import { Icon } from './Icon';
 
-type Props = { onDelete: () => Promise<unknown>; children: ReactNode };
+type Props = { itemKey: string; onDelete: () => Promise<unknown>; children: ReactNode };
 
 const TRIGGER_DISTANCE = 96;
 
 /** Swiping left far enough, then letting go, deletes at once. */
-export function SwipeToDelete({ onDelete, children }: Props) {
+export function SwipeToDelete({ itemKey, onDelete, children }: Props) {
   const { danger, page, card } = usePalette();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [swiping, setSwiping] = useState(false);
-
-  // A list reuses the row for another record, and a deletion can fail.
-  function reset() {
-    swipeable.current?.reset();
-    setSwiping(false);
-  }
+  // A list reuses the row for other items, which must not inherit a swipe.
+  const [swipedKey, setSwipedKey] = useState<string | null>(null);
+  const swiping = swipedKey === itemKey;
+  useLayoutEffect(() => (swiping ? swipeable.current?.reset : undefined), [swiping]);
 
   return (
     <ReanimatedSwipeable
@@ -34,9 +31,9 @@ export function SwipeToDelete({ onDelete, children }: Props) {
         </View>
       )}
       childrenContainerStyle={{ backgroundColor: card }}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableWillOpen={() => void onDelete().then(reset)}
-      onSwipeableClose={() => setSwiping(false)}
+      onSwipeableOpenStartDrag={() => setSwipedKey(itemKey)}
+      onSwipeableWillOpen={() => void onDelete().then(() => setSwipedKey(null))}
+      onSwipeableClose={() => setSwipedKey(null)}
     >
       {children}
       {/* A browser ends a drag with a click, which the row must not take for a tap. */}

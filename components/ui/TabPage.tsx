@@ -9,5 +9,5 @@ export function TabPage({ scrollRef, ...page }: ComponentProps<typeof Page>) {
   const ownRef = useRef<ScrollView>(null);
   const ref = scrollRef ?? ownRef;
   useScrollToTop(ref);
-  return <Page {...page} scrollRef={ref} />;
+  return <Page isTab {...page} scrollRef={ref} />;
 }

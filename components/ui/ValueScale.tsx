@@ -5,7 +5,7 @@ import { compactYen } from '@/lib/i18n/yenText';
 
 import { Text } from './Text';
 
-export const SCALE_WIDTH = 48;
+export const SCALE_WIDTH = 54;
 /** Room above a plot for the top label, and below it for the time labels. */
 export const PLOT_MARGIN = { top: 8, bottom: 20 };
 

@@ -18,7 +18,7 @@ export const layout = StyleSheet.create({
   },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   stack: { gap: 8 },
-  centre: { alignItems: 'center', gap: 2 },
+  center: { alignItems: 'center', gap: 2 },
   inset: { ...ROW_INSETS, gap: 4 },
   /** Leaves a browser only the vertical scroll, and stops a drag from selecting text. */
   dragsSideways: Platform.select<object>({

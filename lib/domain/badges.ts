@@ -1,4 +1,4 @@
-import { dayOf, type Moment } from './days';
+import { dayOf, type Day, type Moment } from './days';
 import { BADGE_KEYS, type BadgeAward, type BadgeKey, type UserData } from './model';
 import { streakOn } from './streak';
 import { summariseAll } from './totals';
@@ -11,19 +11,34 @@ export function badgeRule(key: BadgeKey) {
   return { kind: kind as BadgeKind, threshold: Number(threshold) };
 }
 
+const MEASURES: Record<BadgeKind, (userData: UserData, today: Day) => number> = {
+  count: ({ ledger }) => summariseAll(ledger).count,
+  total: ({ ledger }) => summariseAll(ledger).yen,
+  streak: ({ ledger }, today) => streakOn(ledger, today).best,
+  goals: ({ goals }) => goals.filter((goal) => goal.achievedAt).length,
+};
+
+export function badgeProgress(key: BadgeKey, userData: UserData, today: Day) {
+  const { kind, threshold } = badgeRule(key);
+  const value = MEASURES[kind](userData, today);
+  return { value, isReached: value >= threshold };
+}
+
+const hasBadge = ({ badgeAwards }: UserData, key: BadgeKey) =>
+  badgeAwards.some(({ badgeKey }) => badgeKey === key);
+
+export const newBadges = (before: UserData, after: UserData): BadgeKey[] =>
+  BADGE_KEYS.filter((key) => hasBadge(after, key) && !hasBadge(before, key));
+
 /** Adds what has been earned and removes nothing. Returns the same array when nothing is new. */
-export function awardBadges({ ledger, goals, badgeAwards }: UserData, now: Moment): BadgeAward[] {
-  const { count, yen } = summariseAll(ledger);
-  const reached: Record<BadgeKind, number> = {
-    count,
-    total: yen,
-    streak: streakOn(ledger, dayOf(now.wallTime)).best,
-    goals: goals.filter((goal) => goal.achievedAt).length,
-  };
-  const earned = BADGE_KEYS.filter((key) => {
-    const { kind, threshold } = badgeRule(key);
-    return reached[kind] >= threshold && !badgeAwards.some((award) => award.badgeKey === key);
-  });
-  if (earned.length === 0) return badgeAwards;
-  return [...badgeAwards, ...earned.map((badgeKey) => ({ badgeKey, earnedAt: now.instant }))];
+export function awardBadges(userData: UserData, now: Moment): BadgeAward[] {
+  const earned = BADGE_KEYS.filter(
+    (key) =>
+      !hasBadge(userData, key) && badgeProgress(key, userData, dayOf(now.wallTime)).isReached,
+  );
+  if (earned.length === 0) return userData.badgeAwards;
+  return [
+    ...userData.badgeAwards,
+    ...earned.map((badgeKey) => ({ badgeKey, earnedAt: now.instant })),
+  ];
 }

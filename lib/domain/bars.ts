@@ -11,18 +11,21 @@ import {
 } from './days';
 import { monthsOldestFirst } from './ledger';
 import type { Ledger } from './model';
-import { tallyOn } from './totals';
+import { summariseRange, tallyOn, type Tally } from './totals';
 
 export const CHART_PERIODS = ['week', 'month', 'all'] as const;
 export type ChartPeriod = (typeof CHART_PERIODS)[number];
 
-export type Bar = { key: Period; yen: number };
+export type Bar = Tally & { key: Period };
 
-/** Every month from the first record to the last or today, and at least the latest `atLeast`. */
-export function monthsInUse(ledger: Ledger, today: Day, atLeast: number): Month[] {
+/** Every month from the first record to today, and at least the latest `atLeast`, then any later one that has records. */
+function monthsInUse(ledger: Ledger, today: Day, atLeast: number): Month[] {
   const recorded = monthsOldestFirst(ledger).map(([month]) => month);
-  const ends = [...recorded, shiftMonth(monthOf(today), 1 - atLeast), monthOf(today)].sort();
-  return monthsBetween(ends[0] ?? monthOf(today), ends.at(-1) ?? monthOf(today));
+  const [first = monthOf(today)] = [...recorded, shiftMonth(monthOf(today), 1 - atLeast)].sort();
+  return [
+    ...monthsBetween(first, monthOf(today)),
+    ...recorded.filter((month) => month > monthOf(today)),
+  ];
 }
 
 export function periodBars(ledger: Ledger, today: Day, period: ChartPeriod): Bar[] {
@@ -32,13 +35,13 @@ export function periodBars(ledger: Ledger, today: Day, period: ChartPeriod): Bar
       : daysIn(
           period === 'week' ? { from: shiftDay(today, -6), to: today } : monthRange(monthOf(today)),
         );
-  return keys.map((key) => ({ key, yen: tallyOn(ledger, key).yen }));
+  return keys.map((key) => ({ key, ...tallyOn(ledger, key) }));
 }
 
 export const twelveMonthBars = (ledger: Ledger, today: Day, categoryId: string): Bar[] =>
   monthsBetween(shiftMonth(monthOf(today), -11), monthOf(today)).map((key) => ({
     key,
-    yen: tallyOn(ledger, key, { categoryId }).yen,
+    ...tallyOn(ledger, key, { categoryId }),
   }));
 
 /** A round top for a value scale, whose half is round too. */
@@ -46,4 +49,10 @@ export function scaleTop(largestYen: number): number {
   if (largestYen === 0) return 1000;
   const unit = Number(`1e${Math.max(String(largestYen).length - 2, 0)}`);
   return ([10, 12, 16, 20, 30, 40, 60, 80].find((step) => step * unit >= largestYen) ?? 100) * unit;
+}
+
+/** So that Home's chart does not open empty after a lapse. */
+export function firstPeriodWithRecords(ledger: Ledger, today: Day): ChartPeriod {
+  if (summariseRange(ledger, { from: shiftDay(today, -6), to: today }).count > 0) return 'week';
+  return tallyOn(ledger, monthOf(today)).count > 0 ? 'month' : 'all';
 }

@@ -58,9 +58,27 @@ export function rankCategories(ledger: Ledger, range: DayRange) {
   return { yen, count, shares };
 }
 
+/** The same days of the period before: all of it, or as many as have gone by of this one. */
+export function comparisonRange(
+  period: Exclude<BreakdownPeriod, 'all'>,
+  stepsBack: number,
+  today: Day,
+  weekStart: WeekStart,
+): DayRange {
+  const previous = periodRange(period, stepsBack + 1, today, weekStart);
+  if (stepsBack > 0) return previous;
+  const to =
+    period === 'week'
+      ? shiftDay(today, -7)
+      : shiftDayByMonths(today, period === 'month' ? -1 : -12);
+  return { from: previous.from, to };
+}
+
 /** This month so far, against the same days of last month. */
 export function monthAgainstLast(ledger: Ledger, today: Day, categoryId: string) {
-  const monthUpTo = (to: Day) =>
-    tallyIn(summariseRange(ledger, { from: firstDayOf(monthOf(to)), to }), { categoryId }).yen;
-  return { thisYen: monthUpTo(today), lastYen: monthUpTo(shiftDayByMonths(today, -1)) };
+  const yenIn = (range: DayRange) => tallyIn(summariseRange(ledger, range), { categoryId }).yen;
+  return {
+    thisYen: yenIn({ from: firstDayOf(monthOf(today)), to: today }),
+    lastYen: yenIn(comparisonRange('month', 0, today, 'sunday')),
+  };
 }

@@ -1,6 +1,7 @@
 import { COLOR_KEYS, GENERIC_ICON, type ColorKey, type IconKey } from './appearance';
+import { moveItem } from './lists';
 import { LIMITS, type Category } from './model';
-import { foldName, validateName, TEXT_LIMITS } from './text';
+import { claimName, nameAsSeen, TEXT_LIMITS, validateName, visibleText } from './text';
 
 const BUILT_IN = [
   { id: 'convenience-store', name: 'Convenience store', iconKey: 'store', colorKey: 'blue' },
@@ -29,7 +30,28 @@ const seedOf = (category: Category) =>
 /** The id to translate by, for a built-in that has not been renamed. */
 export function translatableId(category: Category): BuiltInId | undefined {
   const seed = seedOf(category);
-  return seed?.name === category.name ? seed.id : undefined;
+  return seed?.name === category.name && !category.isRenamed ? seed.id : undefined;
+}
+
+export function renamed({ isRenamed: _, ...category }: Category, name: string): Category {
+  return { ...category, name, ...(seedOf(category)?.name === name && { isRenamed: true }) };
+}
+
+/** Each category's name by id. Imported names that look alike, or blank, are told apart. */
+export function displayNames(
+  categories: Category[],
+  translate: (id: BuiltInId) => string,
+  blankName: string,
+): Map<string, string> {
+  const taken = new Set<string>();
+  const builtInFirst = [...categories].sort((a, b) => Number(b.isBuiltIn) - Number(a.isBuiltIn));
+  return new Map(
+    builtInFirst.map((category) => {
+      const builtIn = translatableId(category);
+      const name = builtIn ? translate(builtIn) : visibleText(category.name) && category.name;
+      return [category.id, claimName(name || blankName, taken)];
+    }),
+  );
 }
 
 export const displayedIcon = (category: Category, isPro: boolean): IconKey =>
@@ -65,26 +87,15 @@ export function validateCategory(
   const clash = others.find((other) => {
     const builtIn = translatableId(other);
     const names = builtIn ? translationsOf(builtIn) : [other.name];
-    return names.map(foldName).includes(foldName(name));
+    return names.map(nameAsSeen).includes(nameAsSeen(name));
   });
   if (!clash) return null;
   return clash.hidden ? 'nameTakenByHidden' : 'nameTaken';
 }
 
-export const upsertCategory = (categories: Category[], category: Category): Category[] =>
-  categories.some(({ id }) => id === category.id)
-    ? categories.map((other) => (other.id === category.id ? category : other))
-    : withSortOrder([
-        ...categories.slice(0, category.sortOrder),
-        category,
-        ...categories.slice(category.sortOrder),
-      ]);
-
 /** Moves a visible category to a place among the visible ones. Hidden ones keep their slots. */
 export function reorderCategory(categories: Category[], id: string, place: number): Category[] {
-  const visible = visibleCategories(categories);
-  const order = visible.filter((category) => category.id !== id);
-  order.splice(Math.max(place, 0), 0, ...visible.filter((category) => category.id === id));
+  const order = moveItem(visibleCategories(categories), (category) => category.id === id, place);
   return withSortOrder(
     categories.map((category) => (category.hidden ? category : (order.shift() ?? category))),
   );

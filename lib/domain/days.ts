@@ -117,3 +117,24 @@ export const isWallTime = (text: string): text is WallTime =>
 export const isInstant = (text: string): boolean => INSTANT.test(text);
 
 export const isSameUtcDay = (a: Instant, b: Instant): boolean => a.slice(0, 10) === b.slice(0, 10);
+
+export const isRecordMonth = (text: string): text is Month => isDay(`${text}-01`);
+
+/** Read in the device's zone. */
+export const instantOf = (time: WallTime): Instant => new Date(time).toISOString();
+export const startOfDay = (day: Day): Instant => instantOf(`${day}T00:00:00` as WallTime);
+export const localDayOf = (instant: Instant): Day => dayOfDate(new Date(instant));
+
+/** `2027-01-06-083000` */
+export const fileStamp = (time: WallTime): string => time.replace('T', '-').replace(/:/g, '');
+
+const QUARTER_HOUR = 900;
+
+/**
+ * Whether a wall time is what a clock somewhere showed at that instant. A record put on another day
+ * keeps the clock reading it was made with, which is then a whole day away from any zone's.
+ */
+export function isSameMoment(time: WallTime, instant: Instant): boolean {
+  const offset = Date.parse(`${time}Z`) / 1000 - Math.floor(Date.parse(instant) / 1000);
+  return offset % QUARTER_HOUR === 0 && offset >= -10 * 3600 && offset < 14 * 3600;
+}

@@ -3,10 +3,10 @@ import * as fc from 'fast-check';
 import { goalOf, history, skipOn, TODAY } from '@/test/samples';
 
 import { periodBars, scaleTop } from './bars';
+import { monthAgainstLast, periodRange, rankCategories } from './breakdown';
 import { ALL_DAYS, momentOf, monthRange, shiftDay } from './days';
 import { progressOf, topGoal } from './goals';
 import { learnRepeats, usualAmounts } from './habits';
-import { monthAgainstLast, periodRange, rankCategories } from './breakdown';
 import { ledgerOf } from './ledger';
 import { historyStart, listSkips } from './listing';
 import { asSkips, paceOn } from './pace';

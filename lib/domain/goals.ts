@@ -1,10 +1,13 @@
 import type { Instant } from './days';
+import { upsert } from './lists';
 import type { Goal, Ledger } from './model';
 import { MAX_TARGET } from './money';
 import type { NumberRule } from './parseNumber';
 import { tallyOverall } from './totals';
 
-export const TARGET_RULE: NumberRule = { min: 1, max: MAX_TARGET, decimals: 0 };
+export const TARGET_RULE: NumberRule = { unit: 'yen', min: 1, max: MAX_TARGET, decimals: 0 };
+
+export const DEFAULT_GOAL_EMOJI = '🎯';
 
 export type GoalFields = Pick<Goal, 'name' | 'emoji' | 'targetYen' | 'deadline' | 'isDefault'>;
 
@@ -21,7 +24,7 @@ export function progressOf(goal: Goal, ledger: Ledger) {
 }
 
 function updateGoalStatus(goal: Goal, ledger: Ledger, now: Instant): Goal {
-  if (goal.status === 'archived') return goal.isDefault ? { ...goal, isDefault: false } : goal;
+  if (goal.status === 'archived') return goal;
   const reached = progressOf(goal, ledger).leftYen === 0;
   const status = reached ? 'achieved' : 'active';
   const achievedAt = reached ? (goal.achievedAt ?? now) : null;
@@ -38,22 +41,39 @@ export function updateGoalStatuses(goals: Goal[], ledger: Ledger, now: Instant):
 
 /** Adds or replaces a goal. A new default takes over from the old one. */
 export function upsertGoal(goals: Goal[], goal: Goal): Goal[] {
-  const all = goals.some(({ id }) => id === goal.id) ? goals : [...goals, goal];
-  return all.map((other) => {
-    if (other.id === goal.id) return goal;
-    return goal.isDefault && other.isDefault ? { ...other, isDefault: false } : other;
-  });
+  return upsert(goals, goal).map((other) =>
+    other !== goal && goal.isDefault && other.isDefault ? { ...other, isDefault: false } : other,
+  );
 }
 
+/** A goal keeps its default mark while achieved or archived, to have it again once it is active. */
+export const takesNewRecords = (goal: Goal): boolean => goal.isDefault && goal.status === 'active';
+
+/** The goals that a record can be counted toward. `keptId` is the one that it already has. */
+export const selectableGoals = (goals: Goal[], keptId?: string | null): Goal[] =>
+  goals.filter(({ id, status }) => status !== 'archived' || id === keptId);
+
+export const newlyAchieved = (before: Goal[], after: Goal[]): Goal | undefined =>
+  after.find(
+    ({ id, status }) =>
+      status === 'achieved' &&
+      (before.find((old) => old.id === id)?.status ?? 'active') === 'active',
+  );
+
 export const preselectedGoalId = (goals: Goal[]): string | null =>
-  goals.find((goal) => goal.isDefault && goal.status === 'active')?.id ?? null;
+  goals.find(takesNewRecords)?.id ?? null;
 
 export function topGoal(goals: Goal[]): Goal | undefined {
   const urgency = (goal: Goal) => `${goal.deadline ?? 'never'} ${goal.createdAt}`;
   return (
-    goals.find((goal) => goal.isDefault) ??
+    goals.find(takesNewRecords) ??
     goals
       .filter((goal) => goal.status === 'active')
       .sort((a, b) => (urgency(a) < urgency(b) ? -1 : 1))[0]
   );
 }
+
+export const firstAchieved = (goals: Goal[]): Goal | undefined =>
+  goals
+    .filter((goal) => goal.achievedAt)
+    .sort((a, b) => (`${a.achievedAt}` < `${b.achievedAt}` ? -1 : 1))[0];

@@ -2,8 +2,8 @@ import { FAMILY } from '@/test/samples';
 
 import { AMOUNT_RULE, RATE_RULE } from './growth';
 import { applyPadKey, formatYen, maskYen } from './money';
-import { fitsLength, visibleLength } from './text';
 import { parseNumber } from './parseNumber';
+import { fitsLength, visibleLength } from './text';
 
 test.each([
   ['４８０', 480],

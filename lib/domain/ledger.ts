@@ -1,5 +1,5 @@
 import { monthOf, type Month } from './days';
-import { memoByIdentity } from './memoByIdentity';
+import { memoByIdentity } from './memo';
 import type { Ledger, Skip } from './model';
 
 export type SkipRef = { id: string; month: string };
@@ -22,12 +22,13 @@ function withMonth(ledger: Ledger, month: string, skips: Skip[]): Ledger {
   return next;
 }
 
+export const sortedMonth = (skips: Skip[]): readonly Skip[] =>
+  Object.freeze(skips.sort((a, b) => (comesBefore(a, b) ? -1 : 1)));
+
 export function ledgerOf(skips: Iterable<Skip>): Ledger {
   const months: Record<Month, Skip[]> = {};
   for (const skip of skips) (months[monthOf(skip.occurredAt)] ??= []).push(skip);
-  for (const month of Object.values(months)) {
-    Object.freeze(month.sort((a, b) => (comesBefore(a, b) ? -1 : 1)));
-  }
+  Object.values(months).forEach(sortedMonth);
   return months;
 }
 
@@ -51,17 +52,17 @@ export const removeSkip = (ledger: Ledger, { id, month }: SkipRef): Ledger =>
     (ledger[month] ?? []).filter((skip) => skip.id !== id),
   );
 
-/** Months with nothing to move keep their identity, so they are neither re-summed nor rewritten. */
-export function recategorise(
+/** Months with nothing to change keep their identity, so they are neither re-summed nor rewritten. */
+export function updateSkips(
   ledger: Ledger,
-  moves: (skip: Skip) => boolean,
-  categoryId: string,
+  matches: (skip: Skip) => boolean,
+  changes: Partial<Pick<Skip, 'categoryId' | 'goalId'>>,
 ): Ledger {
   return Object.fromEntries(
     Object.entries(ledger).map(([month, skips]) => [
       month,
-      skips.some(moves)
-        ? Object.freeze(skips.map((skip) => (moves(skip) ? { ...skip, categoryId } : skip)))
+      skips.some(matches)
+        ? Object.freeze(skips.map((skip) => (matches(skip) ? { ...skip, ...changes } : skip)))
         : skips,
     ]),
   );

@@ -8,6 +8,7 @@ import {
   shiftMonth,
   type Day,
   type DayRange,
+  type Month,
 } from './days';
 import { monthsOldestFirst } from './ledger';
 import type { Ledger, Skip } from './model';
@@ -75,4 +76,12 @@ export function listSkips(ledger: Ledger, { range, from, limit, ...filter }: Lis
     };
   });
   return { rows, lockedCount: tallyIn(summariseRange(ledger, locked), filter).count };
+}
+
+/** This month and last, and every other that has records, newest first. */
+export function monthsToOffer(ledger: Ledger, today: Day): Month[] {
+  const recorded = monthsOldestFirst(ledger).map(([month]) => month);
+  return [...new Set([...recorded, monthOf(today), shiftMonth(monthOf(today), -1)])]
+    .sort()
+    .reverse();
 }

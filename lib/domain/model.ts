@@ -23,6 +23,8 @@ export type Category = {
   sortOrder: number;
   isBuiltIn: boolean;
   hidden: boolean;
+  /** Set on a built-in that the user gave its own English name, which is then not translated. */
+  isRenamed?: boolean;
 };
 
 export const GOAL_STATUSES = ['active', 'achieved', 'archived'] as const;
@@ -56,6 +58,13 @@ export const BADGE_KEYS = [
 export type BadgeKey = (typeof BADGE_KEYS)[number];
 export type BadgeAward = { badgeKey: BadgeKey; earnedAt: Instant };
 
+export type Habit = Pick<Skip, 'amountYen' | 'categoryId'>;
+export type Repeat = Habit & Pick<Skip, 'note'>;
+export type Favorite = Repeat & { id: string };
+
+/** A purchase that is neither made nor skipped yet. It counts in no total. */
+export type HeldItem = Habit & { id: string; name: string | null; dueOn: Day };
+
 export type Settings = {
   themeColor: ColorKey;
   themeTone: Tone;
@@ -63,6 +72,7 @@ export type Settings = {
   diagnosticsEnabled: boolean;
   lastCategoryId: string;
   weekStart: WeekStart;
+  openOnPad: boolean;
 };
 
 /** All that the user has made: what a backup holds. Categories are kept in display order. */
@@ -71,6 +81,10 @@ export type UserData = {
   categories: Category[];
   goals: Goal[];
   badgeAwards: BadgeAward[];
+  favorites: Favorite[];
+  /** Learned chips that the user never wants to see again. */
+  dismissedHabits: Habit[];
+  heldItems: HeldItem[];
   settings: Settings;
 };
 
@@ -84,11 +98,22 @@ export type Entitlement = {
 };
 
 /** What belongs to this install and never travels in a backup. */
-export type DeviceState = { entitlement: Entitlement | null; lastExportAt: WallTime | null };
+export type DeviceState = {
+  entitlement: Entitlement | null;
+  lastExportAt: WallTime | null;
+  /** Records made up to this moment are in a backup, exported or imported. */
+  backedUpAt: Instant | null;
+  nudgeDismissedOn: Day | null;
+  /** The learned chips' places on Home, by habit key. */
+  chipOrder: string[];
+};
 
 export const LIMITS = {
   records: 250_000,
   categories: 100,
   goals: 200,
+  favorites: 8,
+  dismissedHabits: 500,
+  heldItems: 50,
   backupBytes: 100_000_000,
 } as const;

@@ -5,12 +5,16 @@ import { withSortOrder } from './categories';
 import { isDay, isInstant, isWallTime, WEEK_STARTS, type Day, type WallTime } from './days';
 import { TARGET_RULE } from './goals';
 import { RATE_RULE } from './growth';
-import { BADGE_KEYS, GOAL_STATUSES, PRO_SOURCES } from './model';
+import { BADGE_KEYS, GOAL_STATUSES, PRO_SOURCES, type Skip } from './model';
 import { isAmount } from './money';
 import { parseNumber, type NumberRule } from './parseNumber';
-import { fitsLength, validateName, TEXT_LIMITS } from './text';
+import { fitsLength, TEXT_LIMITS } from './text';
 
-const id = z.string().check(z.minLength(1), z.maxLength(36));
+export const isId = (value: unknown): value is string =>
+  typeof value === 'string' && value.length >= 1 && value.length <= 36;
+
+const id = z.string().check(z.refine(isId));
+const amountYen = z.number().check(z.refine(isAmount));
 
 const orNull = <Value>(schema: z.ZodMiniType<Value>) =>
   z.pipe(
@@ -24,7 +28,7 @@ const text = <Text extends string = string>(
 ) => z.string().check(z.overwrite(tidy), z.refine(isValid)) as z.ZodMiniType as z.ZodMiniType<Text>;
 
 const trim = (value: string) => value.trim();
-const name = (limit: number) => text(trim, (value) => !validateName(value, limit));
+const name = (limit: number) => text(trim, (value) => value !== '' && fitsLength(value, limit));
 const number = (rule: NumberRule) =>
   z.number().check(z.refine((value) => !parseNumber(String(value), rule).error));
 
@@ -36,7 +40,7 @@ const wallTime = text<WallTime>((value) => {
   return day && zone !== 'Z' ? `${day}T${clock}${seconds}` : value;
 }, isWallTime);
 
-const instant = text((value) => {
+export const instantSchema = text((value) => {
   if (isInstant(value)) return value;
   const [, day = '', clock, seconds = ':00', fraction = '', zone = 'Z'] = TIME.exec(value) ?? [];
   const date = new Date(
@@ -45,19 +49,51 @@ const instant = text((value) => {
   return isDay(day) && !Number.isNaN(date.getTime()) ? date.toISOString() : value;
 }, isInstant);
 
+const day = text<Day>(trim, isDay);
+
+const note = z.pipe(
+  z.nullish(text(trim, (value) => fitsLength(value, TEXT_LIMITS.note))),
+  z.transform((value) => value || null),
+);
+
 export const skipSchema = z.object({
   id,
-  amountYen: z.number().check(z.refine(isAmount)),
+  amountYen,
   categoryId: id,
   goalId: orNull(id),
-  note: z.pipe(
-    z.nullish(text(trim, (value) => fitsLength(value, TEXT_LIMITS.note))),
-    z.transform((note) => note || null),
-  ),
+  note,
   occurredAt: wallTime,
-  createdAt: instant,
-  updatedAt: instant,
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
 });
+
+/**
+ * The record, if `skipSchema` would take it exactly as it is. The schema itself is too slow for a
+ * long history, so loading and import ask this first.
+ */
+export function cleanSkip(record: Record<string, unknown>): Skip | null {
+  const { id, amountYen, categoryId, goalId, note, occurredAt, createdAt, updatedAt } = record;
+  const isClean =
+    isId(id) &&
+    typeof amountYen === 'number' &&
+    isAmount(amountYen) &&
+    isId(categoryId) &&
+    (goalId === null || isId(goalId)) &&
+    (note === null ||
+      (typeof note === 'string' &&
+        note !== '' &&
+        note === note.trim() &&
+        fitsLength(note, TEXT_LIMITS.note))) &&
+    typeof occurredAt === 'string' &&
+    isWallTime(occurredAt) &&
+    typeof createdAt === 'string' &&
+    isInstant(createdAt) &&
+    typeof updatedAt === 'string' &&
+    (updatedAt === createdAt || isInstant(updatedAt));
+  return isClean
+    ? { id, amountYen, categoryId, goalId, note, occurredAt, createdAt, updatedAt }
+    : null;
+}
 
 export const categorySchema = z.object({
   id,
@@ -67,6 +103,7 @@ export const categorySchema = z.object({
   sortOrder: z.int(),
   isBuiltIn: z.boolean(),
   hidden: z.boolean(),
+  isRenamed: z.optional(z.boolean()),
 });
 
 export const goalSchema = z.object({
@@ -74,14 +111,18 @@ export const goalSchema = z.object({
   name: name(TEXT_LIMITS.goalName),
   emoji: text(trim, (value) => fitsLength(value, TEXT_LIMITS.emoji)),
   targetYen: number(TARGET_RULE),
-  deadline: orNull(text<Day>(trim, isDay)),
+  deadline: orNull(day),
   isDefault: z.boolean(),
   status: z.enum(GOAL_STATUSES),
-  achievedAt: orNull(instant),
-  createdAt: instant,
+  achievedAt: orNull(instantSchema),
+  createdAt: instantSchema,
 });
 
-export const badgeAwardSchema = z.object({ badgeKey: z.enum(BADGE_KEYS), earnedAt: instant });
+export const badgeAwardSchema = z.object({ badgeKey: z.enum(BADGE_KEYS), earnedAt: instantSchema });
+
+export const habitSchema = z.object({ amountYen, categoryId: id });
+export const favoriteSchema = z.object({ id, ...habitSchema.shape, note });
+export const heldItemSchema = z.object({ id, ...habitSchema.shape, name: note, dueOn: day });
 
 export const settingsSchema = z.object({
   themeColor: z.enum(COLOR_KEYS),
@@ -90,9 +131,10 @@ export const settingsSchema = z.object({
   diagnosticsEnabled: z.boolean(),
   lastCategoryId: id,
   weekStart: z._default(z.enum(WEEK_STARTS), 'sunday'),
+  openOnPad: z.boolean(),
 });
 
-/** A book without its records, as both storage and backups hold it. */
+/** The user's data without its records, as both storage and backups hold it. */
 export const userDetailsSchema = z.object({
   categories: z.pipe(
     z.array(categorySchema),
@@ -102,17 +144,24 @@ export const userDetailsSchema = z.object({
   ),
   goals: z.array(goalSchema),
   badgeAwards: z.array(badgeAwardSchema),
+  favorites: z.array(favoriteSchema),
+  dismissedHabits: z.array(habitSchema),
+  heldItems: z.array(heldItemSchema),
   settings: settingsSchema,
 });
 
+export const entitlementSchema = z.object({
+  isPro: z.boolean(),
+  source: z.enum(PRO_SOURCES),
+  verifiedAt: instantSchema,
+  productId: z.string(),
+});
+
+// A clock that was far out may have stamped these, and none is worth stopping the app for.
 export const deviceSchema = z.object({
-  entitlement: orNull(
-    z.object({
-      isPro: z.boolean(),
-      source: z.enum(PRO_SOURCES),
-      verifiedAt: instant,
-      productId: z.string(),
-    }),
-  ),
-  lastExportAt: orNull(wallTime),
+  entitlement: orNull(entitlementSchema),
+  lastExportAt: z.catch(orNull(wallTime), null),
+  backedUpAt: z.catch(orNull(instantSchema), null),
+  nudgeDismissedOn: z.catch(orNull(day), null),
+  chipOrder: z.array(z.string()),
 });

@@ -1,6 +1,6 @@
 import { ALL_DAYS, dayOfMonth, daysApart, firstDayOf, monthOf, type Day } from './days';
 import { monthsOldestFirst } from './ledger';
-import { memoByIdentity } from './memoByIdentity';
+import { memoByIdentity } from './memo';
 import type { Ledger, Skip } from './model';
 import { summariseMonth } from './totals';
 

@@ -6,11 +6,12 @@ import {
   weekRange,
   type Day,
   type DayRange,
+  type Month,
   type Period,
   type WeekStart,
 } from './days';
 import { monthsOldestFirst } from './ledger';
-import { memoByIdentity } from './memoByIdentity';
+import { memoByIdentity } from './memo';
 import type { Ledger, Skip } from './model';
 
 export type Tally = { yen: number; count: number };
@@ -86,15 +87,18 @@ export type SkipFilter = { categoryId?: string | null; goalId?: string | null };
 export const matchesFilter = (skip: SkipKind, { categoryId, goalId }: SkipFilter): boolean =>
   (!categoryId || skip.categoryId === categoryId) && (!goalId || skip.goalId === goalId);
 
-export function tallyIn(summary: Summary | undefined, filter: SkipFilter = {}): Tally {
+function sumGroups(summary: Summary | undefined, matches: (kind: SkipKind) => boolean): Tally {
   const tally = { ...NO_TALLY };
   summary?.groups.forEach((group) => {
-    if (!matchesFilter(group, filter)) return;
+    if (!matches(group)) return;
     tally.yen += group.yen;
     tally.count += group.count;
   });
   return tally;
 }
+
+export const tallyIn = (summary: Summary | undefined, filter: SkipFilter = {}): Tally =>
+  sumGroups(summary, (kind) => matchesFilter(kind, filter));
 
 export function tallyByCategory(summary: Summary): Map<string, Tally> {
   const ids = new Set([...summary.groups.values()].map(({ categoryId }) => categoryId));
@@ -121,3 +125,11 @@ export const headlineTotals = (ledger: Ledger, today: Day, weekStart: WeekStart)
   month: tallyOn(ledger, monthOf(today)).yen,
   all: summariseAll(ledger).yen,
 });
+
+/** The records that count toward no goal. */
+export function unassignedTally(ledger: Ledger): Tally {
+  return sumGroups(summariseAll(ledger), ({ goalId }) => goalId === null);
+}
+
+export const recordedDaysIn = (ledger: Ledger, month: Month): number =>
+  ledger[month] ? summariseMonth(ledger[month]).days.size : 0;

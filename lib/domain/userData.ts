@@ -1,27 +1,32 @@
 import { DEFAULT_THEME } from './appearance';
 import { awardBadges } from './badges';
-import { withSortOrder, upsertCategory, seedCategories } from './categories';
+import { seedCategories, withSortOrder } from './categories';
 import type { Moment } from './days';
 import { updateGoalStatuses } from './goals';
-import { recategorise } from './ledger';
-import { LIMITS, type UserData, type Category, type Ledger, type Skip } from './model';
-import { summariseAll } from './totals';
+import { habitKey, repeatKey } from './habits';
+import { updateSkips } from './ledger';
+import { uniqueBy } from './lists';
+import type { DeviceState, Ledger, UserData } from './model';
 
 export const initialUserData = (): UserData => ({
   ledger: {},
   categories: seedCategories(),
   goals: [],
   badgeAwards: [],
+  favorites: [],
+  dismissedHabits: [],
+  heldItems: [],
   settings: {
     ...DEFAULT_THEME,
     calcDefaultRate: 3,
     diagnosticsEnabled: true,
     lastCategoryId: 'convenience-store',
     weekStart: 'sunday',
+    openOnPad: false,
   },
 });
 
-/** Makes goal statuses and badges follow the records. Returns the same book when they already do. */
+/** Makes goal statuses and badges follow the records. Returns the same data when they already do. */
 export function updateGoalsAndBadges(userData: UserData, now: Moment): UserData {
   const goals = updateGoalStatuses(userData.goals, userData.ledger, now.instant);
   const badgeAwards = awardBadges({ ...userData, goals }, now);
@@ -30,50 +35,46 @@ export function updateGoalsAndBadges(userData: UserData, now: Moment): UserData 
     : { ...userData, goals, badgeAwards };
 }
 
-// Upper estimates of a backup's size, so that the app never makes a file its import would refuse.
-const BYTES = { record: 292, noteUnit: 3, everythingElse: 2_000_000 };
-
-export function hasRoomFor(ledger: Ledger, skip: Skip, replaced?: Skip): boolean {
-  const all = summariseAll(ledger);
-  const noteGrowth = (skip.note?.length ?? 0) - (replaced?.note?.length ?? 0);
-  if (replaced && noteGrowth <= 0) return true;
-  const count = all.count + (replaced ? 0 : 1);
-  const bytes =
-    count * BYTES.record + (all.noteUnits + noteGrowth) * BYTES.noteUnit + BYTES.everythingElse;
-  return count <= LIMITS.records && bytes <= LIMITS.backupBytes;
-}
-
-/** A deleted category, with all that is needed to put it back. */
-export type Merge = {
-  category: Category;
-  intoId: string;
-  movedIds: readonly string[];
-  wasLastUsed: boolean;
-};
-
-export function applyMerge(userData: UserData, { category, intoId, wasLastUsed }: Merge): UserData {
+/** Points everything but the records at the category that `resolve` gives for its own. */
+export function relinkCategories(userData: UserData, resolve: (id: string) => string): UserData {
+  const relink = <Item extends { categoryId: string }>(items: Item[]) =>
+    items.map((item) =>
+      resolve(item.categoryId) === item.categoryId
+        ? item
+        : { ...item, categoryId: resolve(item.categoryId) },
+    );
+  const { favorites, dismissedHabits, heldItems, settings } = userData;
   return {
     ...userData,
-    ledger: recategorise(userData.ledger, (skip) => skip.categoryId === category.id, intoId),
-    categories: withSortOrder(userData.categories.filter(({ id }) => id !== category.id)),
-    settings: wasLastUsed ? { ...userData.settings, lastCategoryId: intoId } : userData.settings,
+    favorites: uniqueBy(relink(favorites), repeatKey),
+    dismissedHabits: uniqueBy(relink(dismissedHabits), habitKey),
+    heldItems: relink(heldItems),
+    settings: { ...settings, lastCategoryId: resolve(settings.lastCategoryId) },
   };
 }
 
-/** `holderId` is where the moved records are now. One that was since edited elsewhere stays put. */
-export function revertMerge(
-  userData: UserData,
-  { category, movedIds, wasLastUsed }: Merge,
-  holderId: string,
-): UserData {
-  const moved = new Set(movedIds);
-  const returns = (skip: Skip) => skip.categoryId === holderId && moved.has(skip.id);
-  return {
-    ...userData,
-    ledger: recategorise(userData.ledger, returns, category.id),
-    categories: upsertCategory(userData.categories, category),
-    settings: wasLastUsed
-      ? { ...userData.settings, lastCategoryId: category.id }
-      : userData.settings,
-  };
-}
+/** Moves the records with these ids, or all of them, from one category to another. */
+export const moveSkips = (
+  ledger: Ledger,
+  fromId: string,
+  intoId: string,
+  ids?: ReadonlySet<string>,
+): Ledger =>
+  updateSkips(ledger, (skip) => skip.categoryId === fromId && (!ids || ids.has(skip.id)), {
+    categoryId: intoId,
+  });
+
+/** Deletes a category, and gives all that it had to another. */
+export const mergeInto = (userData: UserData, fromId: string, intoId: string): UserData => ({
+  ...relinkCategories(userData, (id) => (id === fromId ? intoId : id)),
+  ledger: moveSkips(userData.ledger, fromId, intoId),
+  categories: withSortOrder(userData.categories.filter(({ id }) => id !== fromId)),
+});
+
+export const initialDeviceState = (): DeviceState => ({
+  entitlement: null,
+  lastExportAt: null,
+  backedUpAt: null,
+  nudgeDismissedOn: null,
+  chipOrder: [],
+});

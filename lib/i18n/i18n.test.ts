@@ -4,8 +4,8 @@ import { ICON_KEYS } from '@/lib/domain/appearance';
 import { seedCategories } from '@/lib/domain/categories';
 
 import { formatDate } from './dates';
-import { getStrings } from './strings';
 import { pickLanguage, getI18n } from './i18n';
+import { getStrings } from './strings';
 import { compactYen, myriadReading } from './yenText';
 
 const flat = (strings, path = '') =>

@@ -13,11 +13,23 @@ const THOUSANDS = [
   [1e3, 'k'],
 ] as const;
 
-/** For the round values of a chart's scale: ¥1.5k, ¥2万. */
+/** For the round values of a chart's scale: ¥1.5k, 2万円. */
 export function compactYen(yen: number, language: string): string {
-  const unit = (language === 'ja' ? MYRIADS : THOUSANDS).find(([size]) => yen >= size);
+  if (language === 'ja') {
+    const [size, name] = MYRIADS.find(([each]) => yen >= each) ?? [1, ''];
+    return `${Number.isInteger(yen / size) ? groupDigits(yen / size) : yen / size}${name}円`;
+  }
+  const unit = THOUSANDS.find(([size]) => yen >= size);
   return unit ? `¥${yen / unit[0]}${unit[1]}` : formatYen(yen);
 }
+
+/** A round amount as it is said: ¥10,000, 1万円. */
+export const spokenYen = (yen: number, language: string): string =>
+  language === 'ja' ? compactYen(yen, language) : formatYen(yen);
+
+/** An estimate for a sentence, to two figures: ¥1,000,000, 100万円. */
+export const roughYen = (yen: number, language: string): string =>
+  spokenYen(Number(yen.toPrecision(2)), language);
 
 /** 69,871 as 6万9,871円. Empty under ¥10,000, where the digits already read that way. */
 export function myriadReading(yen: number): string {

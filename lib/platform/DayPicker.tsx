@@ -1,9 +1,14 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Button, Modal, Portal } from 'react-native-paper';
 
 import { dayOfDate, noonOf, type Day, type DayRange } from '@/lib/domain/days';
+import { RADIUS } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
+
+import { launchZone } from './clock';
+import { useGuardedPress } from './useGuardedPress';
 
 export type DayPickerProps = {
   day: Day;
@@ -11,7 +16,8 @@ export type DayPickerProps = {
   label: string;
   doneLabel: string;
   testID: string;
-  onPick: (day: Day) => void;
+  /** Null for a typed date that is unfinished or out of range. */
+  onPick: (day: Day | null) => void;
   children: ReactNode;
 };
 
@@ -27,20 +33,27 @@ export function DayPicker({
 }: DayPickerProps) {
   const palette = usePalette();
   const [shownDay, setShownDay] = useState<Day | null>(null);
-  const limits = { minimumDate: noonOf(range.from), maximumDate: noonOf(range.to) };
+  const shared = {
+    minimumDate: noonOf(range.from),
+    maximumDate: noonOf(range.to),
+    timeZoneName: launchZone,
+  };
+  const close = () => setShownDay(null);
 
-  function open() {
+  const open = useGuardedPress(() => {
+    Keyboard.dismiss();
     if (Platform.OS !== 'android') return setShownDay(day);
     DateTimePickerAndroid.open({
-      ...limits,
+      ...shared,
       value: noonOf(day),
       onValueChange: (_, date) => onPick(dayOfDate(date)),
     });
-  }
-
-  function close() {
-    setShownDay(null);
-  }
+  });
+  const cancel = useGuardedPress(close);
+  const finish = useGuardedPress(() => {
+    onPick(shownDay);
+    close();
+  });
 
   return (
     <>
@@ -54,34 +67,30 @@ export function DayPicker({
         {children}
       </Pressable>
       {shownDay && (
-        <Modal transparent animationType="fade" onRequestClose={close}>
-          <View
-            style={[styles.centre, { backgroundColor: palette.scrim }]}
-            onAccessibilityEscape={close}
+        <Portal>
+          <Modal
+            visible
+            dismissable={false}
+            overlayAccessibilityLabel={label}
+            onDismiss={close}
+            contentContainerStyle={styles.center}
           >
-            <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={close} />
+            <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={cancel} />
             <View style={[styles.card, { backgroundColor: palette.card }]}>
               <DateTimePicker
-                {...limits}
+                {...shared}
                 testID="calendar"
                 display="inline"
                 accentColor={palette.accent}
                 value={noonOf(shownDay)}
                 onValueChange={(_, date) => setShownDay(dayOfDate(date))}
               />
-              <Pressable
-                role="button"
-                style={({ pressed }) => [styles.done, pressed && styles.pressed]}
-                onPress={() => {
-                  onPick(shownDay);
-                  close();
-                }}
-              >
-                <Text style={[styles.doneLabel, { color: palette.accent }]}>{doneLabel}</Text>
-              </Pressable>
+              <Button contentStyle={styles.done} onPress={finish}>
+                {doneLabel}
+              </Button>
             </View>
-          </View>
-        </Modal>
+          </Modal>
+        </Portal>
       )}
     </>
   );
@@ -89,8 +98,7 @@ export function DayPicker({
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  card: { borderRadius: 20, overflow: 'hidden' },
-  done: { minHeight: 48, alignItems: 'center', justifyContent: 'center' },
-  doneLabel: { fontSize: 16, fontWeight: '600' },
+  center: { flex: 1, alignItems: 'center' },
+  card: { borderRadius: RADIUS, overflow: 'hidden' },
+  done: { minHeight: 48 },
 });

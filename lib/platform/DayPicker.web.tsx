@@ -1,9 +1,10 @@
-import { useState, type CSSProperties } from 'react';
+import { useState, type CSSProperties, type MouseEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isDay } from '@/lib/domain/days';
+import { isDay, isWithin } from '@/lib/domain/days';
 
 import type { DayPickerProps } from './DayPicker';
+import { useGuardedPress } from './useGuardedPress';
 
 const cover: CSSProperties = {
   position: 'absolute',
@@ -20,6 +21,9 @@ const cover: CSSProperties = {
 export function DayPicker({ day, range, label, testID, onPick, children }: DayPickerProps) {
   // Holds the half-typed dates that pass through a focused input.
   const [typing, setTyping] = useState<string | null>(null);
+  const showPicker = useGuardedPress((event: MouseEvent<HTMLInputElement>) =>
+    event.currentTarget.showPicker(),
+  );
   return (
     <View style={typing !== null && styles.focused}>
       <View aria-hidden>{children}</View>
@@ -31,12 +35,12 @@ export function DayPicker({ day, range, label, testID, onPick, children }: DayPi
         max={range.to}
         value={typing ?? day}
         style={cover}
-        onClick={(event) => event.currentTarget.showPicker()}
+        onClick={showPicker}
         onFocus={() => setTyping(day)}
         onBlur={() => setTyping(null)}
         onChange={({ target: { value } }) => {
           setTyping(value);
-          if (isDay(value)) onPick(value);
+          onPick(isDay(value) && isWithin(value, range) ? value : null);
         }}
       />
     </View>

@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput } from 'react-native';
 
-import type { PadKey } from '@/lib/domain/money';
+import { padKeyFor, type PadKey } from '@/lib/domain/pad';
 
 export type HardwareKeysProps = {
   /** Left out where there is no pad, or while a text field has the keyboard. */
@@ -32,9 +32,8 @@ export function HardwareKeys({ pad }: HardwareKeysProps) {
       value={RESTING_TEXT}
       onSubmitEditing={onEnter}
       onChangeText={(text) => {
-        const typed = text.trim().at(-1) ?? '';
-        if (!text) onKey('delete');
-        else if (/\d/.test(typed)) onKey(typed as PadKey);
+        const key = text ? padKeyFor(text.trim().at(-1) ?? '') : 'delete';
+        if (key) onKey(key);
       }}
     />
   );

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import type { PadKey } from '@/lib/domain/money';
+import { padKeyFor } from '@/lib/domain/pad';
 
 import type { HardwareKeysProps } from './HardwareKeys';
 
@@ -37,9 +37,10 @@ export function HardwareKeys({ pad, onEscape }: HardwareKeysProps) {
       keepFocusInside(start.current?.closest('[aria-modal]'), event);
     }
     if (!pad || target instanceof HTMLInputElement) return;
-    if (key === 'Backspace' || /^\d$/.test(key)) {
+    const padKey = key === 'Backspace' ? 'delete' : padKeyFor(key);
+    if (padKey) {
       tabbed.current = false;
-      pad.onKey(key === 'Backspace' ? 'delete' : (key as PadKey));
+      pad.onKey(padKey);
     } else if (key === 'Enter' && !tabbed.current) pad.onEnter();
     else return;
     event.preventDefault();

@@ -1,6 +1,13 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+} from 'expo-haptics';
 
-export function tapHaptic() {
-  // A phone with no motor rejects, and a key must work all the same.
-  impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
-}
+// A phone with no motor rejects, and a tap must work all the same.
+const ignore = () => undefined;
+
+export const tapHaptic = () => void impactAsync(ImpactFeedbackStyle.Light).catch(ignore);
+export const successHaptic = () =>
+  void notificationAsync(NotificationFeedbackType.Success).catch(ignore);

@@ -1,2 +1,3 @@
-/** A browser has only a coarse buzz, which is worse than silence under a key. */
+// A browser has only a coarse buzz, which is worse than silence.
 export function tapHaptic() {}
+export function successHaptic() {}

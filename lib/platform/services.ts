@@ -9,6 +9,7 @@ import { deviceFiles } from './files/deviceFiles';
 import type { Files } from './files/files';
 import type { KeyValueStore } from './keyValueStore';
 import { isOnline } from './network';
+import { withStorageLock } from './storageLock';
 
 /** Everything outside the app, handed to the store at start. */
 export type Services = {
@@ -16,6 +17,7 @@ export type Services = {
   clock: Clock;
   diagnostics: Diagnostics;
   newId(): string;
+  withStorageLock: typeof withStorageLock;
   isOnline(): Promise<boolean>;
   /** Billing and files are opened on first use, which keeps their libraries out of launch. */
   openBilling(cachedPro: boolean): Billing | null;
@@ -28,6 +30,7 @@ export const deviceServices = (): Services => ({
   diagnostics: localDiagnostics(),
   newId: () => randomUUID(),
   isOnline: () => isOnline(),
+  withStorageLock,
   openBilling,
   openFiles: () => deviceFiles,
 });

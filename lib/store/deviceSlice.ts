@@ -1,18 +1,24 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { DeviceState } from '@/lib/domain/model';
+import { initialDeviceState } from '@/lib/domain/userData';
 
-import { initialPersistedState } from './storage/storageEngine';
+import { userDataActions } from './userDataSlice';
 
 export const deviceSlice = createSlice({
   name: 'device',
-  initialState: () => initialPersistedState().device,
+  initialState: initialDeviceState,
   reducers: {
     deviceChanged: (device, { payload }: PayloadAction<Partial<DeviceState>>) => ({
       ...device,
       ...payload,
     }),
   },
+  extraReducers: (builder) =>
+    builder.addCase(
+      userDataActions.userDataReplaced,
+      (device, { payload }) => void Object.assign(device, payload.device),
+    ),
 });
 
 export const { deviceChanged } = deviceSlice.actions;

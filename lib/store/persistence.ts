@@ -1,27 +1,10 @@
-import {
-  combineReducers,
-  createAction,
-  type Reducer,
-  type Store,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import type { Store, UnknownAction } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type PersistConfig, type Persistor } from 'redux-persist';
 
-import { deviceSlice } from './deviceSlice';
+import { persistedReducer, persistedStateRestored } from './persistedReducer';
 import { createQueue } from './queue';
 import type { PersistedState } from './storage/format';
 import type { StorageEngine } from './storage/storageEngine';
-import { userDataSlice } from './userDataSlice';
-
-/** Memory is set to what storage holds. */
-const persistedStateRestored = createAction<PersistedState>('persisted/restored');
-
-const slices = combineReducers({ userData: userDataSlice.reducer, device: deviceSlice.reducer });
-
-const persistedReducer: Reducer<PersistedState> = (persisted, action) =>
-  persistedStateRestored.match(action)
-    ? { userData: action.payload.userData, device: action.payload.device }
-    : slices(persisted, action);
 
 export type Persistence = ReturnType<typeof createPersistence>;
 

@@ -1,8 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { DEFAULT_THEME } from '@/lib/domain/appearance';
-import { visibleCategories } from '@/lib/domain/categories';
+import { backupNudgeCount } from '@/lib/domain/backup/nudge';
+import { preselectedCategoryId, visibleCategories } from '@/lib/domain/categories';
+import { homeChips } from '@/lib/domain/chips';
 import { historyStart } from '@/lib/domain/listing';
+import { paceOn, typicalSkip } from '@/lib/domain/pace';
 import { streakOn } from '@/lib/domain/streak';
 import { headlineTotals, summariseAll } from '@/lib/domain/totals';
 
@@ -15,6 +18,8 @@ export const selectGoals = (state: RootState) => state.persisted.userData.goals;
 export const selectSettings = (state: RootState) => state.persisted.userData.settings;
 export const selectWeekStart = (state: RootState) => state.persisted.userData.settings.weekStart;
 export const selectIsPro = (state: RootState) => state.persisted.device.entitlement?.isPro ?? false;
+export const selectDevice = (state: RootState) => state.persisted.device;
+export const selectToasts = (state: RootState) => state.toasts.shown;
 export const selectToday = (state: RootState) => state.session.today;
 export const selectRecordCount = (state: RootState) => summariseAll(selectLedger(state)).count;
 
@@ -42,3 +47,27 @@ export function selectMergeTargetId(state: RootState, id: string): string | unde
 /** Without Pro the choice stays stored, and the default is shown. */
 export const selectTheme = (state: RootState) =>
   selectIsPro(state) ? selectSettings(state) : DEFAULT_THEME;
+
+/** A category that exists, for something whose own may have been deleted. */
+export const selectLiveCategoryId = (state: RootState, id: string): string =>
+  selectMergeTargetId(state, id) ?? preselectedCategoryId(selectCategories(state), 'other');
+
+export const selectHeldItem = (state: RootState, id: string | undefined) =>
+  selectUserData(state).heldItems.find((item) => item.id === id);
+
+export const selectHomeChips = createSelector(
+  [selectUserData, selectToday, (state: RootState) => selectDevice(state).chipOrder],
+  homeChips,
+);
+
+/** The pace of all records, as Home, a goal's page and the calculator start from it. */
+export const selectPace = createSelector([selectLedger, selectToday], (ledger, today) =>
+  paceOn(ledger, today),
+);
+
+export const selectBackupNudgeCount = createSelector(
+  [selectLedger, selectDevice, selectToday],
+  backupNudgeCount,
+);
+
+export const selectTypicalSkip = createSelector([selectLedger, selectToday], typicalSkip);

@@ -1,35 +1,41 @@
-import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { ALL_DAYS, type Day, type Period } from '@/lib/domain/days';
 
-import { isRemoval, type Toast } from './notices';
 import type { StorageErrorReason } from './storage/format';
+import { userDataActions } from './userDataSlice';
 
 export type HistoryFilter = { period: Period | null; categoryId: string | null };
 
 export const CALCULATOR_MODES = ['purchase', 'pace', 'target'] as const;
-type CalculatorView = { mode: (typeof CALCULATOR_MODES)[number]; categoryId: string | null };
+export type CalculatorLink = {
+  mode: (typeof CALCULATOR_MODES)[number];
+  categoryId?: string;
+  goalId?: string;
+};
 
 /** State that lasts only as long as the app runs. */
 type Session = {
   phase: 'loading' | 'ready' | StorageErrorReason;
+  /** Memory holds the user's data, even if storage no longer does. */
+  hasLoaded: boolean;
   today: Day;
-  toasts: Toast[];
-  toastsShown: number;
-  historyFilter: HistoryFilter;
-  calculatorView: CalculatorView;
+  /** Each link to a tab raises its `visit`, and the tab starts afresh from what the link gave. */
+  history: HistoryFilter & { visit: number };
+  calculator: CalculatorLink & { visit: number };
   /** Where each deleted category's records went, for an Undo that comes after. */
   mergedInto: [fromId: string, intoId: string][];
+  isPurchasePending: boolean;
 };
 
 const initialState: Session = {
   phase: 'loading',
+  hasLoaded: false,
   today: ALL_DAYS.from,
-  toasts: [],
-  toastsShown: 0,
-  historyFilter: { period: null, categoryId: null },
-  calculatorView: { mode: 'purchase', categoryId: null },
+  history: { period: null, categoryId: null, visit: 0 },
+  calculator: { mode: 'purchase', visit: 0 },
   mergedInto: [],
+  isPurchasePending: false,
 };
 
 export const sessionSlice = createSlice({
@@ -38,51 +44,42 @@ export const sessionSlice = createSlice({
   reducers: {
     phaseChanged(session, { payload }: PayloadAction<Session['phase']>) {
       session.phase = payload;
+      session.hasLoaded ||= payload === 'ready';
     },
     todayChanged(session, { payload }: PayloadAction<Day>) {
       session.today = payload;
     },
-    toastShown(
-      session,
-      { payload: { notice, badges = [] } }: PayloadAction<Pick<Toast, 'notice'> & Partial<Toast>>,
-    ) {
-      if (notice.kind === 'imported' || notice.kind === 'erased') {
-        // Nothing from the replaced data may be undone into the new.
-        Object.assign(session, {
-          toasts: [],
-          mergedInto: [],
-          historyFilter: initialState.historyFilter,
-        });
-      }
-      if (notice.kind === 'merged')
-        session.mergedInto.push([notice.merge.category.id, notice.merge.intoId]);
-      // A newer toast never takes away the chance to undo a removal, and neither does a failure.
-      const kept = session.toasts.filter(
-        (toast) =>
-          isRemoval(toast.notice) || (notice.kind === 'error' && toast.notice.kind !== 'error'),
-      );
-      session.toasts = [
-        ...kept,
-        freeze({ id: ++session.toastsShown, notice, badges }) as (typeof kept)[number],
-      ];
-    },
-    toastDismissed(session, { payload }: PayloadAction<number>) {
-      session.toasts = session.toasts.filter(({ id }) => id !== payload);
-    },
     historyFiltered(session, { payload }: PayloadAction<Partial<HistoryFilter>>) {
-      Object.assign(session.historyFilter, payload);
+      Object.assign(session.history, payload);
     },
-    calculatorViewed(session, { payload }: PayloadAction<Partial<CalculatorView>>) {
-      Object.assign(session.calculatorView, payload);
+    historyOpened(session, { payload }: PayloadAction<Partial<HistoryFilter>>) {
+      session.history = { ...initialState.history, ...payload, visit: session.history.visit + 1 };
+    },
+    calculatorOpened(session, { payload }: PayloadAction<CalculatorLink>) {
+      session.calculator = { ...payload, visit: session.calculator.visit + 1 };
+    },
+    purchasePendingChanged(session, { payload }: PayloadAction<boolean>) {
+      session.isPurchasePending = payload;
+    },
+    /** All the data is another set now, so nothing that was typed or done before applies to it. */
+    dataSwapped(session) {
+      session.history = { ...initialState.history, visit: session.history.visit + 1 };
+      session.calculator = { ...initialState.calculator, visit: session.calculator.visit + 1 };
+      session.mergedInto = [];
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(userDataActions.categoryMerged, (session, { payload }) => {
+      session.mergedInto.push([payload.fromId, payload.intoId]);
+    }),
 });
 
 export const {
   phaseChanged,
   todayChanged,
-  toastShown,
-  toastDismissed,
   historyFiltered,
-  calculatorViewed,
+  historyOpened,
+  calculatorOpened,
+  purchasePendingChanged,
+  dataSwapped,
 } = sessionSlice.actions;

@@ -7,10 +7,12 @@ import type { Persistence } from './persistence';
 import type { sessionSlice } from './sessionSlice';
 import type { PersistedState } from './storage/format';
 import type { StorageEngine } from './storage/storageEngine';
+import { toastsSlice } from './toastsSlice';
 
 export type RootState = {
   persisted: PersistedState;
   session: ReturnType<typeof sessionSlice.reducer>;
+  toasts: ReturnType<typeof toastsSlice.reducer>;
 };
 
 export type ThunkExtra = Services & {

@@ -1,17 +1,21 @@
 import { createSlice, original, type Draft, type PayloadAction } from '@reduxjs/toolkit';
 
-import { reorderCategory, upsertCategory } from '@/lib/domain/categories';
+import { reorderCategory } from '@/lib/domain/categories';
 import type { Moment } from '@/lib/domain/days';
 import { upsertGoal } from '@/lib/domain/goals';
-import { insertSkip, refOf, removeSkip } from '@/lib/domain/ledger';
-import type { UserData, Category, Goal, Settings, Skip } from '@/lib/domain/model';
-import {
-  applyMerge,
-  initialUserData,
-  revertMerge,
-  updateGoalsAndBadges,
-  type Merge,
-} from '@/lib/domain/userData';
+import { insertSkip, refOf, removeSkip, updateSkips } from '@/lib/domain/ledger';
+import { upsert, withoutId } from '@/lib/domain/lists';
+import type {
+  Category,
+  DeviceState,
+  Favorite,
+  Goal,
+  HeldItem,
+  Settings,
+  Skip,
+  UserData,
+} from '@/lib/domain/model';
+import { initialUserData, mergeInto, moveSkips, updateGoalsAndBadges } from '@/lib/domain/userData';
 
 /**
  * One event is one transition: the change, then the goal statuses and badges that follow from it.
@@ -24,39 +28,89 @@ const change =
     return updateGoalsAndBadges({ ...userData, ...apply(userData, payload) }, payload.now);
   };
 
+/** The favourites as they are to be, when a record's pin changed them. */
+type Pinning = { favorites?: Favorite[] };
+
 export const userDataSlice = createSlice({
   name: 'userData',
   initialState: initialUserData,
   reducers: {
-    skipRecorded: change(({ ledger, settings }, { skip }: { skip: Skip }) => ({
-      ledger: insertSkip(ledger, skip),
-      settings:
-        settings.lastCategoryId === skip.categoryId
-          ? settings
-          : { ...settings, lastCategoryId: skip.categoryId },
+    skipRecorded: change(
+      (
+        old,
+        { skip, favorites = old.favorites, heldId }: { skip: Skip; heldId?: string } & Pinning,
+      ) => ({
+        ledger: insertSkip(old.ledger, skip),
+        favorites,
+        heldItems: heldId ? withoutId(old.heldItems, heldId) : old.heldItems,
+        settings:
+          old.settings.lastCategoryId === skip.categoryId
+            ? old.settings
+            : { ...old.settings, lastCategoryId: skip.categoryId },
+      }),
+    ),
+    skipEdited: change(
+      (old, { from, to, favorites = old.favorites }: { from: Skip; to: Skip } & Pinning) => ({
+        ledger: insertSkip(removeSkip(old.ledger, refOf(from)), to),
+        favorites,
+      }),
+    ),
+    skipDeleted: change(({ ledger }, { skip }: { skip: Skip }) => ({
+      ledger: removeSkip(ledger, refOf(skip)),
     })),
-    /** An edit has both sides, a deletion only `from`, and a restoration only `to`. */
-    skipReplaced: change(({ ledger }, { from, to }: { from?: Skip; to?: Skip }) => {
-      const without = from ? removeSkip(ledger, refOf(from)) : ledger;
-      return { ledger: to ? insertSkip(without, to) : without };
-    }),
+    /** `into` may be a new category. */
+    skipsMoved: change(
+      (
+        { ledger, categories },
+        { fromId, into, ids }: { fromId: string; into: Category; ids: ReadonlySet<string> },
+      ) => ({
+        ledger: moveSkips(ledger, fromId, into.id, ids),
+        categories: upsert(categories, into),
+      }),
+    ),
     categorySaved: change(({ categories }, { category }: { category: Category }) => ({
-      categories: upsertCategory(categories, category),
+      categories: upsert(categories, category),
     })),
     categoryReordered: change(({ categories }, { id, place }: { id: string; place: number }) => ({
       categories: reorderCategory(categories, id, place),
     })),
-    categoryMerged: change((userData, { merge }: { merge: Merge }) => applyMerge(userData, merge)),
-    mergeUndone: change((userData, { merge, holderId }: { merge: Merge; holderId: string }) =>
-      revertMerge(userData, merge, holderId),
+    categoryMerged: change((userData, { fromId, intoId }: { fromId: string; intoId: string }) =>
+      mergeInto(userData, fromId, intoId),
     ),
-    goalSaved: change(({ goals }, { goal }: { goal: Goal }) => ({
-      goals: upsertGoal(goals, goal),
+    goalSaved: change(
+      (
+        { goals, ledger },
+        { goal, takesUnassigned }: { goal: Goal; takesUnassigned?: boolean },
+      ) => ({
+        goals: upsertGoal(goals, goal),
+        ledger: takesUnassigned
+          ? updateSkips(ledger, (skip) => skip.goalId === null, { goalId: goal.id })
+          : ledger,
+      }),
+    ),
+    goalDeleted: change(({ goals, ledger }, { id }: { id: string }) => ({
+      goals: withoutId(goals, id),
+      ledger: updateSkips(ledger, (skip) => skip.goalId === id, { goalId: null }),
+    })),
+    chipsChanged: change(
+      (_, { chips }: { chips: Partial<Pick<UserData, 'favorites' | 'dismissedHabits'>> }) => chips,
+    ),
+    heldItemSaved: change(({ heldItems }, { item }: { item: HeldItem }) => ({
+      heldItems: upsert(heldItems, item),
+    })),
+    heldItemRemoved: change(({ heldItems }, { id }: { id: string }) => ({
+      heldItems: withoutId(heldItems, id),
     })),
     settingsChanged: change(({ settings }, { changes }: { changes: Partial<Settings> }) => ({
       settings: { ...settings, ...changes },
     })),
-    userDataReplaced: change((_, { userData }: { userData: UserData }) => userData),
+    /** Keeps the data's identity if it needs nothing, so that Undos made in turn are each exact. */
+    userDataReplaced: (
+      _,
+      {
+        payload,
+      }: PayloadAction<{ userData: UserData; device?: Partial<DeviceState>; now: Moment }>,
+    ) => updateGoalsAndBadges(payload.userData, payload.now),
   },
 });
 

@@ -51,13 +51,14 @@ const TONE_RECIPES: Record<
 };
 
 const TEXT_CONTRAST = 4.55;
+const ENABLED_CONTRAST = 3.2;
 
 /** Moves a colour away from its grounds until text in it is readable on all of them. */
-function readableOn(grounds: string[], color: string): string {
+function readableOn(grounds: string[], color: string, contrast = TEXT_CONTRAST): string {
   const away = Color(Color(grounds[0]).luminosity() > 0.18 ? '#000' : '#FFF');
   for (let step = 0; ; step += 0.04) {
     const hex = Color(color).mix(away, Math.min(step, 1)).hex();
-    if (step >= 1 || grounds.every((ground) => Color(hex).contrast(Color(ground)) >= TEXT_CONTRAST))
+    if (step >= 1 || grounds.every((ground) => Color(hex).contrast(Color(ground)) >= contrast))
       return hex;
   }
 }
@@ -71,21 +72,27 @@ export type Palette = ReturnType<typeof createPalette>;
 export function createPalette(colorKey: ColorKey, tone: Tone, dark: boolean) {
   const base = dark ? NEUTRALS.dark : NEUTRALS.light;
   const { whiten, blacken, saturate, tint } = TONE_RECIPES[tone];
-  const hue = Color(colorKey === 'slate' ? base.control : themeBaseColor(colorKey, dark)).saturate(
+  const isInk = colorKey === 'slate' && tone === 'standard';
+  const hue = Color(isInk ? base.control : themeBaseColor(colorKey, dark)).saturate(
     saturate,
   );
-  const control = hue.mix(Color('#FFF'), whiten).mix(Color('#000'), blacken).hex();
   const page = Color(base.page).mix(hue, tint).hex();
+  // A dark page brightens as it takes on a colour, so its cards and lines have to keep ahead of it.
+  const lifted = (color: string) => (dark ? Color(color).mix(hue, tint).hex() : color);
+  const [card, line] = [lifted(base.card), lifted(base.line)];
+  const toned = hue.mix(Color('#FFF'), whiten).mix(Color('#000'), blacken).hex();
+  // A faint grey is how a disabled button looks, so slate has to stand well out from the page.
+  const control = colorKey === 'slate' ? readableOn([page], toned, ENABLED_CONTRAST) : toned;
   const subtle = Color(page)
     .mix(hue, dark ? 0.12 : 0.06)
     .hex();
-  const grounds = [page, base.card];
+  const grounds = [page, card];
 
   return {
     dark,
     page,
-    card: base.card,
-    line: base.line,
+    card,
+    line,
     /** A quiet fill: tracks, keys and pressed rows. */
     subtle,
     text: base.text,
@@ -114,3 +121,16 @@ export const cardGradient = (colorKey: ColorKey): [string, string] => {
   const top = themeBaseColor(colorKey, false);
   return [top, Color(top).mix(Color(NEUTRALS.dark.page), 0.55).hex()];
 };
+
+/** Each colour's second and later uses become lighter and darker shades, so that no two look the same. */
+export function distinctShades(colors: string[], dark: boolean): string[] {
+  return colors.map((color, index) => {
+    const uses = colors.slice(0, index).filter((earlier) => earlier === color).length;
+    if (uses === 0) return color;
+    const toward = (uses % 2 === 1) === dark ? '#FFF' : '#000';
+    const round = Math.ceil(uses / 2);
+    return Color(color)
+      .mix(Color(toward), 0.48 / round)
+      .hex();
+  });
+}

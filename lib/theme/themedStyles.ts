@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { memoByIdentity } from '@/lib/domain/memoByIdentity';
+import { memoByIdentity } from '@/lib/domain/memo';
 
 import type { Palette } from './palette';
 import { usePalette } from './usePalette';

@@ -19,3 +19,6 @@ export const TYPOGRAPHY = {
   bodySmall: { fontSize: 13, fontWeight: '400' },
   labelSmall: { fontSize: 11, fontWeight: '500' },
 } as const;
+
+/** How long a figure or a shape takes to reach its new value. */
+export const MOTION_MS = 350;

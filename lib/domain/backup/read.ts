@@ -1,19 +1,69 @@
 import * as z from 'zod/mini';
 
-import { preselectedCategoryId, visibleCategories } from '../categories';
-import { ledgerOf } from '../ledger';
-import { LIMITS, type UserData, type Skip } from '../model';
-import { userDetailsSchema, skipSchema } from '../schema';
-import { foldName } from '../text';
+import { fitsInBackup } from '../capacity';
+import { preselectedCategoryId } from '../categories';
+import { findInconsistency, findOverLimit } from '../consistency';
+import { monthOf, type Instant } from '../days';
+import { sortedMonth } from '../ledger';
+import { LIMITS, type Ledger, type Skip, type UserData } from '../model';
+import { cleanSkip, instantSchema, skipSchema, userDetailsSchema } from '../schema';
+import { summariseAll, summariseMonth } from '../totals';
 
-import { BACKUP_VERSION, type BackupList, type ImportError } from './format';
+import { BACKUP_MIGRATIONS, BACKUP_VERSION, type ImportError } from './format';
 
-type Details = Omit<UserData, 'ledger'>;
+export type Backup = {
+  userData: UserData;
+  exportedAt: Instant | null;
+  /** How many of the device's records the file lacks. */
+  missingCount: number;
+};
+
 export type BackupResult =
-  | { userData: UserData; importError?: undefined }
-  | { userData?: undefined; importError: ImportError };
+  { backup: Backup; importError?: undefined } | { backup?: undefined; importError: ImportError };
 
-const envelopeSchema = z.looseObject({ formatVersion: z.int().check(z.minimum(1)) });
+/** Long work, in steps. Each yields how much is done, from 0 to 1. */
+type Steps<Result> = Generator<number, Result>;
+
+const BYTES_PER_STEP = 128 * 1024;
+const RECORDS_PER_STEP = 250;
+// The most that a record grows when its omitted keys and short times are written out.
+const TIDYING_BYTES = 64;
+
+const OWN_KEYS = ['exportedAt', 'records', 'categories', 'goals', 'badgeAwards', 'settings'];
+
+// Other apps have a formatVersion too.
+const envelopeSchema = z
+  .looseObject({ formatVersion: z.int().check(z.minimum(1)) })
+  .check(z.refine((file) => OWN_KEYS.filter((key) => key in file).length >= 3));
+
+/** Only to word a refusal: tells a backup that is cut or badly saved from a photo. */
+function mentionsOwnKey(bytes: Uint8Array): boolean {
+  const start = String.fromCharCode(...bytes.subarray(0, 2000).filter(Boolean));
+  return OWN_KEYS.some((key) => start.includes(`"${key}"`));
+}
+
+function* parseFile(bytes: Uint8Array): Steps<{ json: unknown } | ImportError> {
+  // Fatal, so that another encoding is refused instead of garbling every note.
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const parts: string[] = [];
+  try {
+    for (let at = 0; at < bytes.length; at += BYTES_PER_STEP) {
+      parts.push(decoder.decode(bytes.subarray(at, at + BYTES_PER_STEP), { stream: true }));
+      yield (0.3 * at) / bytes.length;
+    }
+  } catch {
+    return { cause: mentionsOwnKey(bytes) ? 'otherEncoding' : 'notBackup' };
+  }
+
+  const text = parts.join('');
+  try {
+    return { json: JSON.parse(text) };
+  } catch {
+    if (!text.trim()) return { cause: 'empty' };
+    if (text.includes('\0') && mentionsOwnKey(bytes)) return { cause: 'otherEncoding' };
+    return { cause: text.trimStart().startsWith('{') ? 'notJson' : 'notBackup' };
+  }
+}
 
 function fieldError(file: unknown, path: PropertyKey[]): ImportError {
   const value = path.reduce<unknown>((parent, key) => Object(parent)[key], file);
@@ -22,97 +72,88 @@ function fieldError(file: unknown, path: PropertyKey[]): ImportError {
   return { cause: isUtc ? 'utcTime' : 'badValue', path, value };
 }
 
-function duplicateIn<Item>(
-  list: BackupList,
-  items: Item[],
-  field: keyof Item,
-  fold = String as (value: string) => string,
-): ImportError | undefined {
-  const seen = new Set<string>();
-  const index = items.findIndex((item) => seen.size === seen.add(fold(String(item[field]))).size);
-  return index < 0
-    ? undefined
-    : { cause: 'duplicate', path: [list, index, field], value: items[index]?.[field] };
+/** One by one, so that a large bad file stops at its first fault. */
+function* checkRecords(records: unknown[], { categories, goals }: Omit<UserData, 'ledger'>) {
+  const categoryIds = new Set(categories.map(({ id }) => id));
+  const goalIds = new Set([null, ...goals.map(({ id }) => id)]);
+  const ids = new Set<string>();
+  const months: Record<string, Skip[]> = {};
+  let tidiedCount = 0;
+
+  for (let index = 0; index < records.length; index++) {
+    if (index % RECORDS_PER_STEP === 0) yield 0.4 + (0.4 * index) / records.length;
+    const record = records[index];
+    let skip = cleanSkip(Object(record));
+    if (!skip) {
+      const { data, error } = skipSchema.safeParse(record);
+      if (!data)
+        return fieldError({ records }, ['records', index, ...(error.issues[0]?.path ?? [])]);
+      skip = data;
+      tidiedCount += 1;
+    }
+
+    const field = ids.has(skip.id)
+      ? 'id'
+      : !categoryIds.has(skip.categoryId)
+        ? 'categoryId'
+        : !goalIds.has(skip.goalId) && 'goalId';
+    if (field) {
+      const cause = field === 'id' ? 'duplicate' : 'dangling';
+      return { cause, path: ['records', index, field], value: skip[field] } satisfies ImportError;
+    }
+    ids.add(skip.id);
+    (months[monthOf(skip.occurredAt)] ??= []).push(skip);
+  }
+  return { ids, months, tidiedCount };
 }
 
-function danglingIn(
-  records: Skip[],
-  field: 'categoryId' | 'goalId',
-  targets: { id: string }[],
-): ImportError | undefined {
-  const known = new Set<string | null>([null, ...targets.map(({ id }) => id)]);
-  const index = records.findIndex((skip) => !known.has(skip[field]));
-  return index < 0
-    ? undefined
-    : { cause: 'dangling', path: ['records', index, field], value: records[index]?.[field] };
-}
-
-function inconsistency(
-  records: Skip[],
-  { categories, goals, badgeAwards }: Details,
-): ImportError | undefined {
-  if (visibleCategories(categories).length === 0) return { cause: 'noneVisible' };
-  if (goals.filter((goal) => goal.isDefault).length > 1) return { cause: 'manyDefaults' };
-  return (
-    duplicateIn('categories', categories, 'id') ??
-    duplicateIn('categories', categories, 'name', foldName) ??
-    duplicateIn('goals', goals, 'id') ??
-    duplicateIn('badgeAwards', badgeAwards, 'badgeKey') ??
-    duplicateIn('records', records, 'id') ??
-    danglingIn(records, 'categoryId', categories) ??
-    danglingIn(records, 'goalId', goals)
+function* checkFile(
+  json: unknown,
+  byteCount: number,
+  current: Ledger,
+): Steps<Backup | ImportError> {
+  const envelope = envelopeSchema.safeParse(json).data;
+  if (!envelope) return { cause: 'notBackup' };
+  if (envelope.formatVersion > BACKUP_VERSION) return { cause: 'newer' };
+  const file = BACKUP_MIGRATIONS.slice(envelope.formatVersion - 1).reduce<Record<string, unknown>>(
+    (old, migrate) => migrate(old),
+    envelope,
   );
-}
 
-function userDataFrom(json: unknown): BackupResult {
-  const file = envelopeSchema.safeParse(json).data;
-  if (!file) return { importError: { cause: 'notBackup' } };
-  if (file.formatVersion > BACKUP_VERSION) return { importError: { cause: 'newer' } };
-  for (const list of ['records', 'categories', 'goals'] as const) {
-    const items = file[list];
-    if (Array.isArray(items) && items.length > LIMITS[list])
-      return { importError: { cause: 'tooMany', list } };
+  const list = findOverLimit(file);
+  if (list) return { cause: 'tooMany', list };
+  if (!Array.isArray(file.records)) return fieldError(file, ['records']);
+  const { data: details, error } = userDetailsSchema.safeParse(file);
+  if (!details) return fieldError(file, error.issues[0]?.path ?? []);
+
+  const checked = findInconsistency(details) ?? (yield* checkRecords(file.records, details));
+  if ('cause' in checked) return checked;
+
+  const ledger: Record<string, readonly Skip[]> = {};
+  for (const [month, skips] of Object.entries(checked.months)) {
+    summariseMonth((ledger[month] = sortedMonth(skips)));
+    yield 0.9;
   }
-  if (!Array.isArray(file.records)) return { importError: fieldError(file, ['records']) };
+  const exportBytes = byteCount + checked.tidiedCount * TIDYING_BYTES;
+  if (exportBytes > LIMITS.backupBytes || !fitsInBackup(summariseAll(ledger)))
+    return { cause: 'tooFull' };
 
-  const details = userDetailsSchema.safeParse(file);
-  if (!details.success)
-    return { importError: fieldError(file, details.error.issues[0]?.path ?? []) };
-
-  // One by one, so that a large bad file stops at its first fault.
-  const records: Skip[] = [];
-  for (const item of file.records) {
-    const { data, error } = skipSchema.safeParse(item);
-    if (!data)
-      return {
-        importError: fieldError(file, [
-          'records',
-          records.length,
-          ...(error.issues[0]?.path ?? []),
-        ]),
-      };
-    records.push(data);
+  let missingCount = 0;
+  for (const skips of Object.values(current)) {
+    missingCount += skips.filter(({ id }) => !checked.ids.has(id)).length;
+    yield 1;
   }
 
-  const importError = inconsistency(records, details.data);
-  if (importError) return { importError };
-  const { categories, settings } = details.data;
-  if (!categories.some(({ id }) => id === settings.lastCategoryId)) {
+  const { categories, settings } = details;
+  if (!categories.some(({ id }) => id === settings.lastCategoryId))
     settings.lastCategoryId = preselectedCategoryId(categories, settings.lastCategoryId);
-  }
-  return { userData: { ledger: ledgerOf(records), ...details.data } };
+  const exportedAt = instantSchema.safeParse(file.exportedAt).data ?? null;
+  return { userData: { ledger, ...details }, exportedAt, missingCount };
 }
 
-export function readBackup(bytes: Uint8Array): BackupResult {
-  let text: string | undefined;
-  let json: unknown;
-  try {
-    // Fatal, so that another encoding is refused instead of garbling every note.
-    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-    json = JSON.parse(text);
-  } catch {
-    if (text === undefined) return { importError: { cause: 'notText' } };
-    return { importError: { cause: text.trim() ? 'notJson' : 'empty' } };
-  }
-  return userDataFrom(json);
+/** Reads a backup of any version, in steps short enough to draw between. */
+export function* readBackup(bytes: Uint8Array, current: Ledger): Steps<BackupResult> {
+  const parsed = yield* parseFile(bytes);
+  const result = 'cause' in parsed ? parsed : yield* checkFile(parsed.json, bytes.length, current);
+  return 'cause' in result ? { importError: result } : { backup: result };
 }

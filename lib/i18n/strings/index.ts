@@ -4,8 +4,11 @@ import * as categories from './categories';
 import * as common from './common';
 import * as goals from './goals';
 import * as icons from './icons';
+import * as importErrors from './importErrors';
+import * as privacy from './privacy';
 import * as records from './records';
 import * as settings from './settings';
+import * as toasts from './toasts';
 
 const GROUPS = {
   ...common,
@@ -16,6 +19,9 @@ const GROUPS = {
   ...goals,
   ...settings,
   ...backup,
+  ...importErrors,
+  ...privacy,
+  ...toasts,
 };
 
 export type Language = 'en' | 'ja';

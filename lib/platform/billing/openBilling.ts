@@ -1,4 +1,6 @@
-import type { Billing } from './billing';
+import { Platform } from 'react-native';
+
+import type { Billing, BillingKind } from './billing';
 import { storeBilling } from './storeBilling';
 
 /** Null where there is no store. Both flags are fixed at build time, so a release has no way in. */
@@ -13,4 +15,10 @@ export function openBilling(cachedPro: boolean): Billing | null {
     return testStore;
   }
   return storeBilling;
+}
+
+/** Which store `openBilling` gives, known without loading its library. */
+export function getBillingKind(): BillingKind {
+  if (__DEV__ || process.env.EXPO_PUBLIC_TEST_STORE === '1') return 'test';
+  return Platform.OS === 'web' ? null : 'store';
 }

@@ -34,6 +34,10 @@ async function ownership(source: Ownership['source']): Promise<Ownership | null>
     await getProduct();
     return null;
   }
+  return accept(purchase, source);
+}
+
+async function accept(purchase: iap.Purchase, source: Ownership['source']): Promise<Ownership> {
   await finish(purchase);
   const shared =
     'ownershipTypeIOS' in purchase && purchase.ownershipTypeIOS?.toLowerCase() === 'family_shared';
@@ -59,27 +63,47 @@ async function purchase(): Promise<PurchaseOutcome> {
   // Outcomes arrive as events, and iOS also throws. Whichever comes first decides.
   const decide = await new Promise<() => Promise<PurchaseOutcome>>((resolve) => {
     const failed = (error: { code?: string }) => resolve(() => outcomeOfError(error));
-    listeners.push(
-      iap.purchaseErrorListener(failed),
-      iap.purchaseUpdatedListener((update) => {
-        if (update.productId === PRO_PRODUCT_ID) resolve(() => outcomeOfPurchase(update));
-      }),
-    );
+    const updated = (update: iap.Purchase) => {
+      if (update.productId === PRO_PRODUCT_ID) resolve(() => outcomeOfPurchase(update));
+    };
+    listeners.push(iap.purchaseErrorListener(failed), iap.purchaseUpdatedListener(updated));
     const request = { apple: { sku: PRO_PRODUCT_ID }, google: { skus: [PRO_PRODUCT_ID] } };
-    iap.requestPurchase({ type: 'in-app', request }).catch(failed);
+    // iOS sends no event for a transaction that it has delivered before, and only returns it.
+    iap
+      .requestPurchase({ type: 'in-app', request })
+      .then((result) => [result ?? []].flat().forEach(updated), failed);
   });
   listeners.forEach((listener) => listener.remove());
   return decide();
 }
 
 export const storeBilling: Billing | null = {
-  kind: 'store',
   getProduct,
   purchase,
   async restore() {
     await connect();
-    await iap.restorePurchases();
+    try {
+      await iap.restorePurchases();
+    } catch (error) {
+      if (Object(error).code !== iap.ErrorCode.UserCancelled) throw error;
+      // The sign-in was cancelled, but the device may know of the purchase without it.
+      return (await ownership('restore')) ?? 'cancelled';
+    }
     return ownership('restore');
+  },
+  onPurchased(listener) {
+    // Subscribing throws where the native module is absent.
+    const subscribing = Promise.resolve().then(() =>
+      iap.purchaseUpdatedListener(
+        async (update) => isPaid(update) && listener(await accept(update, 'purchase')),
+      ),
+    );
+    subscribing.then(connect).catch(() => undefined);
+    return () =>
+      void subscribing.then(
+        (subscription) => subscription.remove(),
+        () => undefined,
+      );
   },
   async getEntitlement() {
     await connect();

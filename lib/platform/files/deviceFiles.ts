@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { Files } from './files';
@@ -8,7 +9,11 @@ import type { Files } from './files';
 export const deviceFiles: Files = {
   async pick() {
     // Android reports some .json files as application/octet-stream, so content decides.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    // There the file is read in place: Expo Go may not read the picker's copy, which is outside its sandbox.
+    const { assets } = await getDocumentAsync({
+      type: '*/*',
+      copyToCacheDirectory: Platform.OS !== 'android',
+    });
     const [asset] = assets ?? [];
     if (!asset) return null;
     const file = new File(asset.uri);
@@ -22,9 +27,13 @@ export const deviceFiles: Files = {
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
 
-  async sharePicture(name, view) {
+  async sharePicture(name, view, pixels) {
+    // iOS takes the size in points, and Android in pixels.
+    const size = Platform.OS === 'ios' ? pixels / PixelRatio.get() : pixels;
     const path = await captureRef(view, {
       format: 'png',
+      width: size,
+      height: size,
       result: 'tmpfile',
       fileName: name.replace('.png', ''),
     });

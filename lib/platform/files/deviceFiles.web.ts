@@ -24,8 +24,13 @@ export const deviceFiles: Files = {
     download(new File([text], name, { type: 'application/json' }));
   },
 
-  async sharePicture(name, view) {
-    const base64 = await captureRef(view, { format: 'png', result: 'base64' });
+  async sharePicture(name, view, pixels) {
+    const base64 = await captureRef(view, {
+      format: 'png',
+      result: 'base64',
+      width: pixels,
+      height: pixels,
+    });
     const bytes = Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
     const file = new File([bytes], name, { type: 'image/png' });
     if (!navigator.canShare?.({ files: [file] })) return download(file);

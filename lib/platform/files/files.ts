@@ -6,5 +6,6 @@ export type PickedFile = { size: number; read(): Promise<Uint8Array> };
 export type Files = {
   pick(): Promise<PickedFile | null>;
   shareJson(name: string, text: string): Promise<void>;
-  sharePicture(name: string, view: View): Promise<void>;
+  /** The picture is `pixels` square, whatever the screen's density. */
+  sharePicture(name: string, view: View, pixels: number): Promise<void>;
 };

@@ -2,21 +2,21 @@ import * as z from 'zod/mini';
 
 import type { UserData, DeviceState, Skip } from '@/lib/domain/model';
 import { userDetailsSchema, deviceSchema } from '@/lib/domain/schema';
+import type { KeyValueStore } from '@/lib/platform/keyValueStore';
 
 export const KEY_PREFIX = 'savings:';
 export const HEAD_KEY = `${KEY_PREFIX}head`;
 export const pageKey = (pageId: string) => `${KEY_PREFIX}page:${pageId}`;
 
+/** Lists the keys that a save replaces, for as long as they are still stored. */
+export const retiredKey = (batch: string) => `${KEY_PREFIX}retired:${batch}`;
+
+export const ownKeys = async (storage: KeyValueStore) =>
+  (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+
 export type PersistedState = { userData: UserData; device: DeviceState };
 export type StoredPage = { id: string; skips: readonly Skip[] };
 export type PageIndex = Record<string, StoredPage[]>;
-
-/** The parsed head and every stored row by key, not yet checked. */
-export type Snapshot = { head: Record<string, unknown>; rows: Map<string, string | null> };
-
-/** Entry n turns format n + 1 into format n + 2, in memory. The next save writes the result. */
-export type Migration = (snapshot: Snapshot) => Snapshot;
-export const MIGRATIONS: Migration[] = [];
 
 export type StorageErrorReason = 'unreadable' | 'damaged' | 'newer' | 'unconfirmed';
 
@@ -32,6 +32,8 @@ export class StorageError extends Error {
 
 export const headSchema = z.object({
   pages: z.record(z.string(), z.array(z.string()).check(z.minLength(1))),
+  /** Each month's number of records, so that a loss can be seen and told. Version 1 had none. */
+  counts: z.optional(z.record(z.string(), z.number())),
   book: userDetailsSchema,
   install: deviceSchema,
 });
@@ -47,9 +49,13 @@ export function encodeHead(
   const pages = Object.fromEntries(
     Object.entries(index).map(([month, list]) => [month, list.map(({ id }) => id)]),
   );
+  const counts = Object.fromEntries(
+    Object.keys(index).map((month) => [month, userData.ledger[month]?.length]),
+  );
   return JSON.stringify({
     version,
     pages,
+    counts,
     book: { ...userData, ledger: undefined },
     install: device,
   }).padEnd(MIN_HEAD_LENGTH);

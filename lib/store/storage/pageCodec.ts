@@ -1,6 +1,5 @@
-import { isInstant, isWallTime } from '@/lib/domain/days';
 import type { Skip } from '@/lib/domain/model';
-import { isAmount } from '@/lib/domain/money';
+import { cleanSkip } from '@/lib/domain/schema';
 
 /** Rows are tuples, and name their category and goal by position in `refs`. */
 export function encodePage(skips: readonly Skip[]): string {
@@ -19,32 +18,19 @@ export function encodePage(skips: readonly Skip[]): string {
   return JSON.stringify({ refs, rows });
 }
 
-// The rules of `skipSchema`, called directly: the schema itself is too slow for a long history at launch.
-function decodeRow(row: unknown, refs: unknown[]): Skip | null {
-  if (!Array.isArray(row)) return null;
-  const skip = {
-    id: row[0],
-    amountYen: row[1],
-    categoryId: refs[row[2]],
-    goalId: refs[row[3]],
-    note: row[4],
-    occurredAt: row[5],
-    createdAt: row[6],
-    updatedAt: row[7] === 0 ? row[6] : row[7],
-  };
-  const isValid =
-    typeof skip.id === 'string' &&
-    isAmount(skip.amountYen) &&
-    typeof skip.categoryId === 'string' &&
-    (skip.goalId === null || typeof skip.goalId === 'string') &&
-    (skip.note === null || typeof skip.note === 'string') &&
-    typeof skip.occurredAt === 'string' &&
-    isWallTime(skip.occurredAt) &&
-    typeof skip.createdAt === 'string' &&
-    isInstant(skip.createdAt) &&
-    (row[7] === 0 || (typeof skip.updatedAt === 'string' && isInstant(skip.updatedAt)));
-  return isValid ? (skip as Skip) : null;
-}
+const decodeRow = (row: unknown, refs: unknown[]): Skip | null =>
+  Array.isArray(row)
+    ? cleanSkip({
+        id: row[0],
+        amountYen: row[1],
+        categoryId: refs[row[2]],
+        goalId: refs[row[3]],
+        note: row[4],
+        occurredAt: row[5],
+        createdAt: row[6],
+        updatedAt: row[7] === 0 ? row[6] : row[7],
+      })
+    : null;
 
 /** A row that is not a valid record comes back as null. So does a page with no rows to be found. */
 export function decodePage(page: unknown): (Skip | null)[] {

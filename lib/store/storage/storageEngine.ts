@@ -1,23 +1,28 @@
+import type { RepairOptions } from '@/lib/domain/backup/repair';
 import type { Skip } from '@/lib/domain/model';
-import { initialUserData } from '@/lib/domain/userData';
+import { initialDeviceState, initialUserData } from '@/lib/domain/userData';
 import type { KeyValueStore } from '@/lib/platform/keyValueStore';
+import type { Services } from '@/lib/platform/services';
 
 import { createQueue } from '../queue';
+import { createTimeSlice } from '../timeSlice';
 
 import { decodeRows } from './decode';
 import {
   encodeHead,
   HEAD_KEY,
-  KEY_PREFIX,
-  MIGRATIONS,
+  ownKeys,
   pageKey,
+  retiredKey,
   StorageError,
-  type StoredPage,
   type PageIndex,
   type PersistedState,
+  type StoredPage,
 } from './format';
+import { MIGRATIONS } from './migrations';
 import { encodePage } from './pageCodec';
 import { paginate } from './paginate';
+import { recover } from './recover';
 
 /** Another tab saved first. Nothing was written. */
 export class ConflictError extends Error {}
@@ -30,14 +35,6 @@ type Disk = {
   keys: readonly string[];
 };
 
-export const initialPersistedState = (): PersistedState => ({
-  userData: initialUserData(),
-  device: { entitlement: null, lastExportAt: null },
-});
-
-export const ownKeys = async (storage: KeyValueStore) =>
-  (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-
 const ignore = () => undefined;
 
 export type StorageEngine = ReturnType<typeof createStorageEngine>;
@@ -48,7 +45,7 @@ export type StorageEngine = ReturnType<typeof createStorageEngine>;
  */
 export function createStorageEngine(
   storage: KeyValueStore,
-  newId: () => string,
+  { newId, withStorageLock }: Pick<Services, 'newId' | 'withStorageLock'>,
   migrations = MIGRATIONS,
 ) {
   const version = migrations.length + 1;
@@ -56,7 +53,8 @@ export function createStorageEngine(
   let disk: Disk | null = null;
   let hasSeenData = false;
   let hasFailedToRead = false;
-  const queued = createQueue();
+  const enqueue = createQueue();
+  const exclusively = <Result>(job: () => Promise<Result>) => enqueue(() => withStorageLock(job));
 
   async function readRows() {
     try {
@@ -84,7 +82,9 @@ export function createStorageEngine(
   async function load(): Promise<PersistedState> {
     disk = null;
     const rows = await readRows();
-    const found = hasSeenData ? decode(rows) : { persisted: initialPersistedState(), index: {} };
+    const found = hasSeenData
+      ? decode(rows)
+      : { persisted: { userData: initialUserData(), device: initialDeviceState() }, index: {} };
     disk = { ...found, head: rows.get(HEAD_KEY) ?? null, keys: [...rows.keys()] };
     return disk.persisted;
   }
@@ -113,28 +113,34 @@ export function createStorageEngine(
     };
 
     const index: PageIndex = {};
+    const pause = createTimeSlice();
     for (const [month, skips] of Object.entries(persisted.userData.ledger)) {
       const pages = old.index[month];
-      index[month] =
-        pages && skips === old.persisted.userData.ledger[month]
-          ? pages
-          : paginate(skips, pages ?? [], newPage);
+      const isUnchanged = pages && skips === old.persisted.userData.ledger[month];
+      index[month] = isUnchanged ? pages : paginate(skips, pages ?? [], newPage);
+      if (!isUnchanged) await pause();
     }
     const head = encodeHead(version, persisted, index);
 
+    const keys = Object.values(index).flatMap((pages) => pages.map(({ id }) => pageKey(id)));
+    const live = new Set([HEAD_KEY, ...keys]);
+    const retired = old.keys.filter((key) => !live.has(key));
+    const marker = retired.length ? [retiredKey(batch)] : [];
+
     try {
       if (written.length) await storage.multiSet(written);
+      // Only recovery reads this, so a full disk that refuses it must not stop a deletion.
+      if (marker[0]) await storage.setItem(marker[0], JSON.stringify(retired)).catch(ignore);
       await swapHead(head, old.head);
     } catch (error) {
       // Frees a full disk. If the head is in doubt, both sets of pages must stay.
-      if (!(error instanceof StorageError)) await remove(written.map(([key]) => key));
+      if (!(error instanceof StorageError))
+        await remove([...marker, ...written.map(([key]) => key)]);
       throw error;
     }
 
-    const keys = Object.values(index).flatMap((pages) => pages.map(({ id }) => pageKey(id)));
     disk = { persisted, index, head, keys };
-    const live = new Set([HEAD_KEY, ...keys]);
-    await remove(old.keys.filter((key) => !live.has(key)));
+    await remove([...retired, ...marker]);
   }
 
   // A page that survives this is found by the next launch and removed by its first save.
@@ -164,16 +170,19 @@ export function createStorageEngine(
     }
   }
 
-  async function overwrite(persisted: PersistedState) {
+  async function overwrite(persisted: PersistedState, index: PageIndex) {
     const keys = await ownKeys(storage);
     const head = await storage.getItem(HEAD_KEY).catch(() => null);
-    await write(persisted, { persisted, index: {}, head, keys });
+    const nothing = { ...persisted, userData: { ...persisted.userData, ledger: {} } };
+    await write(persisted, { persisted: nothing, index, head, keys });
   }
 
   return {
-    load: () => queued(load),
-    save: (persisted: PersistedState) => queued(() => save(persisted)),
+    load: () => exclusively(load),
+    save: (persisted: PersistedState) => exclusively(() => save(persisted)),
     /** Replaces whatever is stored, readable or not. Only for a user who has confirmed it. */
-    overwrite: (persisted: PersistedState) => queued(() => overwrite(persisted)),
+    overwrite: (persisted: PersistedState, intactPages: PageIndex = {}) =>
+      exclusively(() => overwrite(persisted, intactPages)),
+    recover: (options: RepairOptions) => exclusively(() => recover(storage, migrations, options)),
   };
 }

@@ -2,8 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
-import { importErrorText } from '@/lib/i18n/importErrorText';
 import { getI18n } from '@/lib/i18n/i18n';
+import { importErrorText } from '@/lib/i18n/importErrorText';
 import { actionLists, expectSound, perform } from '@/test/actions';
 import { FAMILY, history, PRO, TODAY } from '@/test/samples';
 import { launch } from '@/test/storeKit';
@@ -128,7 +128,7 @@ test('import grants no Pro, keeps an opt-out, and brings goals and badges in lin
     'total-10000',
     'goals-1',
   ]);
-  expect(app.session().toasts).toMatchObject([{ notice: { kind: 'imported', count: 20 } }]);
+  expect(app.toasts()).toMatchObject([{ notice: { kind: 'imported', count: 20 } }]);
 });
 
 test('deleting all keeps Pro and the opt-out, and an export brings the rest back', async () => {

@@ -1,15 +1,35 @@
-import { validateCategory, isLastVisible, type CategoryFields } from '@/lib/domain/categories';
-import { allSkips } from '@/lib/domain/ledger';
+import {
+  isLastVisible,
+  renamed,
+  validateCategory,
+  type CategoryFields,
+} from '@/lib/domain/categories';
+import type { Category } from '@/lib/domain/model';
+import { tallyOverall } from '@/lib/domain/totals';
 import { builtInNames } from '@/lib/i18n/builtInNames';
 
-import { selectUserData, selectCategories, selectCategory } from '../selectors';
+import { selectCategories, selectCategory, selectLedger } from '../selectors';
 import type { RootState } from '../types';
 import { userDataActions } from '../userDataSlice';
 
 import { commit, type WriteThunk } from './commit';
 
-export const checkCategory = (state: RootState, category: { id?: string; name: string }) =>
+const checkCategory = (state: RootState, category: { id?: string; name: string }) =>
   validateCategory(selectCategories(state), category, builtInNames);
+
+const newCategory = (
+  state: RootState,
+  id: string,
+  { name, iconKey, colorKey }: CategoryFields,
+): Category => ({
+  id,
+  name: name.trim(),
+  iconKey,
+  colorKey,
+  sortOrder: selectCategories(state).length,
+  isBuiltIn: false,
+  hidden: false,
+});
 
 /** With `onAdded` the caller shows the new category itself, and there is no toast. */
 export const addCategory =
@@ -18,15 +38,7 @@ export const addCategory =
     const id = newId();
     const error = await dispatch(
       commit((state, now) => {
-        const sortOrder = selectCategories(state).length;
-        const category = {
-          id,
-          ...fields,
-          name: fields.name.trim(),
-          sortOrder,
-          isBuiltIn: false,
-          hidden: false,
-        };
+        const category = newCategory(state, id, fields);
         const event = userDataActions.categorySaved({ category, now });
         return (
           checkCategory(state, category) ?? {
@@ -40,16 +52,17 @@ export const addCategory =
     return error;
   };
 
+/** Leave `name` out unless the user changed it, so that a built-in goes on being translated. */
 export const editCategory = (
   id: string,
-  changes: Partial<CategoryFields & { hidden: boolean }>,
+  { name, ...changes }: Partial<CategoryFields & { hidden: boolean }>,
 ): WriteThunk =>
   commit((state, now) => {
     const old = selectCategory(state, id);
     if (!old) return 'gone';
-    const category = { ...old, ...changes, name: (changes.name ?? old.name).trim() };
+    const category = { ...(name === undefined ? old : renamed(old, name.trim())), ...changes };
     if (category.hidden && isLastVisible(selectCategories(state), id)) return 'lastVisible';
-    const error = category.name === old.name ? null : checkCategory(state, category);
+    const error = name === undefined ? null : checkCategory(state, category);
     return (
       error ?? {
         event: userDataActions.categorySaved({ category, now }),
@@ -61,21 +74,33 @@ export const editCategory = (
 export const moveCategory = (id: string, place: number): WriteThunk =>
   commit((_, now) => ({ event: userDataActions.categoryReordered({ id, place, now }) }));
 
-/** Deletes a category. Its records, if it has any, move to `intoId`. */
-export const mergeCategory = (id: string, intoId: string): WriteThunk =>
+/** Deletes a category. Its records, favourites and held items move to `intoId`. */
+export const mergeCategory = (fromId: string, intoId: string): WriteThunk =>
   commit((state, now) => {
-    const { ledger, categories, settings } = selectUserData(state);
-    const category = selectCategory(state, id);
-    if (isLastVisible(categories, id)) return 'lastVisible';
-    if (!category || id === intoId || !selectCategory(state, intoId)) return 'gone';
-    const movedIds = Object.freeze(
-      allSkips(ledger)
-        .filter((skip) => skip.categoryId === id)
-        .map((skip) => skip.id),
-    );
-    const merge = { category, intoId, movedIds, wasLastUsed: settings.lastCategoryId === id };
+    const category = selectCategory(state, fromId);
+    if (isLastVisible(selectCategories(state), fromId)) return 'lastVisible';
+    if (!category || fromId === intoId || !selectCategory(state, intoId)) return 'gone';
+    const { count } = tallyOverall(selectLedger(state), { categoryId: fromId });
     return {
-      event: userDataActions.categoryMerged({ merge, now }),
-      notice: { kind: 'merged', merge },
+      event: userDataActions.categoryMerged({ fromId, intoId, now }),
+      notice: { kind: 'merged', category, intoId, count },
     };
+  });
+
+/** Moves some of a category's records to the one with this id, or to a new one made in the same change. */
+export const moveRecords = (
+  fromId: string,
+  ids: ReadonlySet<string>,
+  target: string | CategoryFields,
+): WriteThunk =>
+  commit((state, now, newId) => {
+    const isNew = typeof target !== 'string';
+    const into = isNew ? newCategory(state, newId(), target) : selectCategory(state, target);
+    if (!into || into.id === fromId) return 'gone';
+    return (
+      (isNew && checkCategory(state, into)) || {
+        event: userDataActions.skipsMoved({ fromId, into, ids, now }),
+        notice: { kind: 'moved', intoId: into.id, count: ids.size },
+      }
+    );
   });

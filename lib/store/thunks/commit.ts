@@ -1,12 +1,16 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
+import { newBadges } from '@/lib/domain/badges';
 import type { Moment } from '@/lib/domain/days';
+import { newlyAchieved } from '@/lib/domain/goals';
 
-import type { Notice, ErrorCode } from '../notices';
-import { phaseChanged, toastShown } from '../sessionSlice';
+import { canUndo, isBulk, replacesEverything, type ErrorCode, type Notice } from '../notices';
+import { selectToasts, selectUserData } from '../selectors';
+import { dataSwapped, phaseChanged } from '../sessionSlice';
 import { StorageError, type PersistedState } from '../storage/format';
 import { ConflictError } from '../storage/storageEngine';
-import type { RootState, AppThunk } from '../types';
+import { bulkUndoEnded, toastShown } from '../toastsSlice';
+import type { AppThunk, RootState } from '../types';
 
 import { refreshToday, reloadPersistedState } from './lifecycle';
 import { track } from './track';
@@ -38,7 +42,33 @@ const rollBack =
     return 'writeFailed';
   };
 
-/** The one way that stored state changes. */
+const report =
+  (before: PersistedState, notice: Notice | undefined): AppThunk<void> =>
+  (dispatch, getState) => {
+    const after = selectUserData(getState());
+    const isNewData = notice !== undefined && replacesEverything(notice);
+    if (isNewData) dispatch(dataSwapped());
+    else if (
+      after !== before.userData &&
+      selectToasts(getState()).some((toast) => isBulk(toast.notice))
+    )
+      dispatch(bulkUndoEnded());
+
+    const badges = isNewData ? [] : newBadges(before.userData, after);
+    if (!notice && badges.length === 0) return;
+    dispatch(
+      toastShown({
+        notice: notice ?? { kind: 'badges' },
+        badges,
+        reachedGoalId: isNewData
+          ? undefined
+          : newlyAchieved(before.userData.goals, after.goals)?.id,
+        change: notice && canUndo(notice) ? { before, after } : undefined,
+      }),
+    );
+  };
+
+/** The way that stored state changes while the app is open. */
 export const commit =
   (decide: Decide): WriteThunk =>
   (dispatch, getState, { persistence, clock, newId }) =>
@@ -54,22 +84,15 @@ export const commit =
       } catch (error) {
         return dispatch(rollBack(before, error));
       }
-
-      const { notice } = decision;
-      const earned = getState().persisted.userData.badgeAwards.slice(
-        before.userData.badgeAwards.length,
-      );
-      const badges = notice?.kind === 'imported' ? [] : earned.map(({ badgeKey }) => badgeKey);
-      if (notice || badges.length)
-        dispatch(toastShown({ notice: notice ?? { kind: 'badges' }, badges }));
+      dispatch(report(before, decision.notice));
       return null;
     });
 
 /** For a change made outside a form, whose failure has nowhere to show but a toast. */
 export const withErrorToast =
-  (change: WriteThunk): WriteThunk =>
+  (thunk: WriteThunk): WriteThunk =>
   async (dispatch) => {
-    const error = await dispatch(change);
+    const error = await dispatch(thunk);
     if (error) dispatch(toastShown({ notice: { kind: 'error', error } }));
     return error;
   };

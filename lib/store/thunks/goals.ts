@@ -1,14 +1,17 @@
 import type { GoalFields } from '@/lib/domain/goals';
 import { LIMITS } from '@/lib/domain/model';
 import { goalSchema } from '@/lib/domain/schema';
+import { unassignedTally } from '@/lib/domain/totals';
 
-import { selectGoal, selectGoals } from '../selectors';
+import { selectGoal, selectGoals, selectLedger } from '../selectors';
 import { userDataActions } from '../userDataSlice';
 
 import { commit, type WriteThunk } from './commit';
 
-/** Edits the goal with this id, or adds one. */
-export const saveGoal = (fields: GoalFields, id?: string): WriteThunk =>
+type Options = { id?: string; takesUnassigned?: boolean };
+
+/** Edits the goal with this id, or adds one. It can take the records that have no goal. */
+export const saveGoal = (fields: GoalFields, { id, takesUnassigned }: Options = {}): WriteThunk =>
   commit((state, now, newId) => {
     if (!id && selectGoals(state).length >= LIMITS.goals) return 'tooManyGoals';
     const base = id
@@ -16,9 +19,13 @@ export const saveGoal = (fields: GoalFields, id?: string): WriteThunk =>
       : { id: newId(), status: 'active', createdAt: now.instant };
     if (!base) return 'gone';
     const goal = goalSchema.safeParse({ ...base, ...fields }).data;
-    return goal
-      ? { event: userDataActions.goalSaved({ goal, now }), notice: { kind: 'goalSaved' } }
-      : 'invalid';
+    if (!goal) return 'invalid';
+    return {
+      event: userDataActions.goalSaved({ goal, takesUnassigned, now }),
+      notice: takesUnassigned
+        ? { kind: 'goalFilled', count: unassignedTally(selectLedger(state)).count }
+        : { kind: 'goalSaved' },
+    };
   });
 
 export const setGoalArchived = (id: string, archived: boolean): WriteThunk =>
@@ -30,6 +37,14 @@ export const setGoalArchived = (id: string, archived: boolean): WriteThunk =>
         goal: { ...goal, status: archived ? 'archived' : 'active' },
         now,
       }),
-      notice: { kind: archived ? 'goalArchived' : 'goalRestored' },
+      notice: { kind: archived ? 'goalArchived' : 'goalRestored', id },
     };
   });
+
+/** Its records stay, with no goal. */
+export const removeGoal = (id: string): WriteThunk =>
+  commit((state, now) =>
+    selectGoal(state, id)
+      ? { event: userDataActions.goalDeleted({ id, now }), notice: { kind: 'goalDeleted' } }
+      : 'gone',
+  );

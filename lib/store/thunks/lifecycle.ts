@@ -1,6 +1,6 @@
 import { dayOf, secondsLeftInDay } from '@/lib/domain/days';
 
-import { todayChanged, phaseChanged } from '../sessionSlice';
+import { dataSwapped, phaseChanged, todayChanged } from '../sessionSlice';
 import { StorageError } from '../storage/format';
 import type { AppThunk } from '../types';
 
@@ -19,6 +19,7 @@ export const loadPersistedState =
   async (dispatch) => {
     try {
       await load();
+      dispatch(dataSwapped());
       dispatch(phaseChanged('ready'));
     } catch (error) {
       dispatch(phaseChanged(error instanceof StorageError ? error.reason : 'unreadable'));

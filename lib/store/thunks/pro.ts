@@ -9,14 +9,18 @@ import {
 } from '@/lib/platform/billing/billing';
 
 import { deviceChanged } from '../deviceSlice';
-import type { RootState, AppThunk } from '../types';
+import { selectDevice } from '../selectors';
+import { purchasePendingChanged } from '../sessionSlice';
+import type { AppThunk, RootState } from '../types';
 
 import { commit, type WriteThunk } from './commit';
 import { track } from './track';
 
 const CHECK_TIMEOUT_MS = 15_000;
 
-const cached = (state: RootState) => state.persisted.device.entitlement;
+type NoAnswer = 'offline' | 'error';
+
+const cached = (state: RootState) => selectDevice(state).entitlement;
 
 function unlessSlow<Result>(answer: Promise<Result>): Promise<Result> {
   let timer: ReturnType<typeof setTimeout>;
@@ -26,15 +30,15 @@ function unlessSlow<Result>(answer: Promise<Result>): Promise<Result> {
   return Promise.race([answer, timeout]).finally(() => clearTimeout(timer));
 }
 
-/** Resolves to undefined when the store gives no answer: absent, offline or failing. */
 const askStore =
-  <Result>(ask: (billing: Billing) => Promise<Result>): AppThunk<Promise<Result | undefined>> =>
+  <Result>(ask: (billing: Billing) => Promise<Result>): AppThunk<Promise<Result | NoAnswer>> =>
   async (_, __, { billing, isOnline }) => {
     try {
       const store = billing();
-      return store && (await isOnline()) ? await ask(store) : undefined;
+      if (!store) return 'error';
+      return (await isOnline()) ? await ask(store) : 'offline';
     } catch {
-      return undefined;
+      return 'error';
     }
   };
 
@@ -47,6 +51,7 @@ const cacheAnswer = (ownership: Ownership | null, askedOn: Entitlement | null): 
       if (!old?.isPro || old !== askedOn) return null;
       return { event: deviceChanged({ entitlement: { ...old, isPro: false, verifiedAt } }) };
     }
+
     // A routine check cannot tell a restore from a purchase, and needs no more than a write a day.
     const source =
       ownership.source === 'purchase' && old?.isPro && old.source === 'restore'
@@ -59,24 +64,21 @@ const cacheAnswer = (ownership: Ownership | null, askedOn: Entitlement | null): 
     };
   });
 
-export const billingKind =
-  (): AppThunk<Billing['kind'] | undefined> =>
-  (_, __, { billing }) =>
-    billing()?.kind;
-
-export const fetchProduct = (): AppThunk<Promise<Product | undefined>> =>
+export const fetchProduct = (): AppThunk<Promise<Product | NoAnswer>> =>
   askStore((billing) => unlessSlow(billing.getProduct()));
 
 const askOwnership =
   (
-    ask: (billing: Billing) => Promise<Ownership | null>,
-  ): AppThunk<Promise<'restored' | 'nothing' | 'error'>> =>
+    ask: (billing: Billing) => Promise<Ownership | null | 'cancelled'>,
+  ): AppThunk<Promise<'restored' | 'nothing' | 'cancelled' | 'notStored' | NoAnswer>> =>
   async (dispatch, getState) => {
     const askedOn = cached(getState());
-    const ownership = await dispatch(askStore(ask));
-    if (ownership === undefined || (await dispatch(cacheAnswer(ownership, askedOn))))
-      return 'error';
-    return ownership ? 'restored' : 'nothing';
+    const answer = await dispatch(askStore(ask));
+    if (typeof answer === 'string') return answer;
+    const error = await dispatch(cacheAnswer(answer, askedOn));
+    if (!answer) return 'nothing';
+    dispatch(purchasePendingChanged(false));
+    return error ? 'notStored' : 'restored';
   };
 
 export const checkEntitlement = () =>
@@ -85,12 +87,25 @@ export const checkEntitlement = () =>
 // No time limit: the store may be waiting for the user to sign in.
 export const restorePro = () => askOwnership((billing) => billing.restore());
 
-export const buyPro = (): AppThunk<Promise<PurchaseOutcome>> => async (dispatch) => {
-  const outcome = (await dispatch(askStore((billing) => billing.purchase()))) ?? 'error';
-  dispatch(track('purchase', { outcome }));
-  if (outcome !== 'purchased') return outcome;
-  const error = await dispatch(
-    cacheAnswer({ source: 'purchase', productId: PRO_PRODUCT_ID }, null),
-  );
-  return error ? 'error' : 'purchased';
-};
+/** An approval can arrive at any time. Returns a function that stops listening. */
+export const watchPurchases =
+  (): AppThunk<(() => void) | undefined> =>
+  (dispatch, _, { billing }) =>
+    billing()?.onPurchased((ownership) => {
+      dispatch(purchasePendingChanged(false));
+      void dispatch(cacheAnswer(ownership, null));
+    });
+
+export const buyPro =
+  (): AppThunk<Promise<PurchaseOutcome | 'offline' | 'notStored'>> => async (dispatch) => {
+    const outcome = await dispatch(askStore((billing) => billing.purchase()));
+    if (outcome === 'offline') return outcome;
+    dispatch(track('purchase', { outcome }));
+    if (outcome === 'pending' || outcome === 'purchased')
+      dispatch(purchasePendingChanged(outcome === 'pending'));
+    if (outcome !== 'purchased') return outcome;
+    const error = await dispatch(
+      cacheAnswer({ source: 'purchase', productId: PRO_PRODUCT_ID }, null),
+    );
+    return error ? 'notStored' : 'purchased';
+  };

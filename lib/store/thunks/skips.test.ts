@@ -1,13 +1,13 @@
-import { hasRoomFor } from '@/lib/domain/userData';
 import { refOf } from '@/lib/domain/ledger';
+import { hasRoomFor } from '@/lib/domain/userData';
 import { goalOf, skipOn, TODAY } from '@/test/samples';
 import { launch } from '@/test/storeKit';
 
 import { selectStreak, selectTotals } from '../selectors';
 
+import { onDayChanged } from './dayChange';
 import { saveGoal, setGoalArchived } from './goals';
 import { refreshToday } from './lifecycle';
-import { onDayChanged } from './dayChange';
 import { deleteSkip, editSkip, repeatSkip } from './skips';
 
 const badgesOf = (app) => app.userData().badgeAwards.map(({ badgeKey }) => badgeKey);
@@ -21,10 +21,10 @@ test('a save is confirmed only once it is durable', async () => {
   app.storage.beforeWrite = () => held;
   const saving = app.record(480);
   await new Promise((resolve) => setTimeout(resolve));
-  expect(app.session().toasts).toEqual([]);
+  expect(app.toasts()).toEqual([]);
   release();
   expect(await saving).toBeNull();
-  expect(app.session().toasts).toMatchObject([
+  expect(app.toasts()).toMatchObject([
     { notice: { kind: 'recorded' }, badges: ['count-1'] },
   ]);
 });
@@ -84,12 +84,12 @@ test('an edit can move a record to another month, and be undone, without changin
 test('badges earned together share one toast, and survive Undo', async () => {
   const app = await launch();
   await app.record(50_000);
-  expect(app.session().toasts.map(({ badges }) => badges)).toEqual([
+  expect(app.toasts().map(({ badges }) => badges)).toEqual([
     ['count-1', 'total-10000', 'total-50000'],
   ]);
   await app.undo('recorded');
   await app.record(50_000);
-  expect(app.session().toasts.map(({ badges }) => badges)).toEqual([[]]);
+  expect(app.toasts().map(({ badges }) => badges)).toEqual([[]]);
   expect(badgesOf(app)).toHaveLength(3);
 });
 

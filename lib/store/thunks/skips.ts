@@ -1,19 +1,20 @@
-import { preselectedCategoryId } from '@/lib/domain/categories';
+import { hasRoomFor } from '@/lib/domain/capacity';
+import { findFavorite } from '@/lib/domain/chips';
 import { dayOf, onDay, type Day, type Moment } from '@/lib/domain/days';
 import { preselectedGoalId } from '@/lib/domain/goals';
-import type { Repeat } from '@/lib/domain/habits';
 import { findSkip, type SkipRef } from '@/lib/domain/ledger';
-import type { Skip } from '@/lib/domain/model';
+import { withoutId } from '@/lib/domain/lists';
+import { LIMITS, type Favorite, type Repeat, type Skip } from '@/lib/domain/model';
 import { skipSchema } from '@/lib/domain/schema';
-import { hasRoomFor } from '@/lib/domain/userData';
 
 import type { ErrorCode } from '../notices';
 import {
-  selectCategories,
   selectGoal,
   selectGoals,
-  selectMergeTargetId,
+  selectHeldItem,
   selectLedger,
+  selectLiveCategoryId,
+  selectUserData,
 } from '../selectors';
 import type { RootState } from '../types';
 import { userDataActions } from '../userDataSlice';
@@ -21,48 +22,72 @@ import { userDataActions } from '../userDataSlice';
 import { commit, type WriteThunk } from './commit';
 import { track } from './track';
 
-/** `day` is null while the user has not touched the date. */
-export type SkipDraft = Repeat & { goalId: string | null; day: Day | null };
+export type SkipDraft = Repeat & {
+  goalId: string | null;
+  /** Null while the user has not touched the date. */
+  day: Day | null;
+  /** Whether this amount, category and note are to be a favourite. Left out, nothing changes. */
+  pinned?: boolean;
+};
+
+type Base = Pick<Skip, 'id' | 'occurredAt' | 'createdAt'>;
 
 /** The record as it may be stored now, pointing only at what still exists. */
-export function validateSkip(state: RootState, skip: Skip, replaced?: Skip): Skip | ErrorCode {
+function validateSkip(
+  state: RootState,
+  draft: SkipDraft,
+  base: Base,
+  now: Moment,
+  replaced?: Skip,
+): Skip | ErrorCode {
+  if (draft.day && draft.day > dayOf(now.wallTime)) return 'invalid';
   const { data } = skipSchema.safeParse({
-    ...skip,
-    categoryId:
-      selectMergeTargetId(state, skip.categoryId) ??
-      preselectedCategoryId(selectCategories(state), 'other'),
-    goalId: selectGoal(state, skip.goalId)?.id,
+    ...draft,
+    id: base.id,
+    categoryId: selectLiveCategoryId(state, draft.categoryId),
+    goalId: selectGoal(state, draft.goalId)?.id,
+    occurredAt: draft.day ? onDay(draft.day, base.occurredAt) : base.occurredAt,
+    createdAt: base.createdAt,
+    updatedAt: now.instant,
   });
   if (!data) return 'invalid';
   return hasRoomFor(selectLedger(state), data, replaced) ? data : 'full';
 }
 
-function fillIn(
+function applyPin(
   state: RootState,
-  { day, ...fields }: SkipDraft,
-  base: Pick<Skip, 'id' | 'occurredAt' | 'createdAt'>,
-  now: Moment,
-  replaced?: Skip,
-) {
-  if (day && day > dayOf(now.wallTime)) return 'invalid';
-  const occurredAt = day ? onDay(day, base.occurredAt) : base.occurredAt;
-  return validateSkip(state, { ...base, ...fields, occurredAt, updatedAt: now.instant }, replaced);
+  { amountYen, categoryId, note }: Skip,
+  pinned: boolean | undefined,
+  newId: () => string,
+): Favorite[] | ErrorCode {
+  const { favorites } = selectUserData(state);
+  const existing = findFavorite(favorites, { amountYen, categoryId, note });
+  if (existing) return pinned === false ? withoutId(favorites, existing.id) : favorites;
+  if (!pinned) return favorites;
+  return favorites.length < LIMITS.favorites
+    ? [...favorites, { id: newId(), amountYen, categoryId, note }]
+    : 'tooManyFavorites';
 }
 
+type Source = { via?: 'sheet' | 'repeat'; heldId?: string };
+
 export const recordSkip =
-  (draft: SkipDraft, via: 'sheet' | 'repeat' = 'sheet'): WriteThunk =>
+  (draft: SkipDraft, { via = 'sheet', heldId }: Source = {}): WriteThunk =>
   async (dispatch) => {
     const error = await dispatch(
       commit((state, now, newId) => {
-        const skip = fillIn(
+        if (heldId && !selectHeldItem(state, heldId)) return 'gone';
+        const skip = validateSkip(
           state,
           draft,
           { id: newId(), occurredAt: now.wallTime, createdAt: now.instant },
           now,
         );
         if (typeof skip === 'string') return skip;
+        const favorites = applyPin(state, skip, draft.pinned, newId);
+        if (typeof favorites === 'string') return favorites;
         return {
-          event: userDataActions.skipRecorded({ skip, now }),
+          event: userDataActions.skipRecorded({ skip, favorites, heldId, now }),
           notice: { kind: 'recorded', skip },
         };
       }),
@@ -71,32 +96,34 @@ export const recordSkip =
     return error;
   };
 
-/** Records the same thing again: now, and to the default goal. */
+/** Records something in one tap: now, and to the default goal. A held item that it was is let go. */
 export const repeatSkip =
-  ({ amountYen, categoryId, note }: Repeat): WriteThunk =>
+  ({ amountYen, categoryId, note }: Repeat, heldId?: string): WriteThunk =>
   (dispatch, getState) => {
     const goalId = preselectedGoalId(selectGoals(getState()));
-    return dispatch(recordSkip({ amountYen, categoryId, note, goalId, day: null }, 'repeat'));
+    return dispatch(
+      recordSkip({ amountYen, categoryId, note, goalId, day: null }, { via: 'repeat', heldId }),
+    );
   };
 
 export const editSkip = (ref: SkipRef, draft: SkipDraft): WriteThunk =>
-  commit((state, now) => {
-    const previous = findSkip(selectLedger(state), ref);
-    if (!previous) return 'gone';
-    const skip = fillIn(state, draft, previous, now, previous);
+  commit((state, now, newId) => {
+    const from = findSkip(selectLedger(state), ref);
+    if (!from) return 'gone';
+    const skip = validateSkip(state, draft, from, now, from);
     if (typeof skip === 'string') return skip;
+    const favorites = applyPin(state, skip, draft.pinned, newId);
+    if (typeof favorites === 'string') return favorites;
     return {
-      event: userDataActions.skipReplaced({ from: previous, to: skip, now }),
-      notice: { kind: 'edited', skip, previous },
+      event: userDataActions.skipEdited({ from, to: skip, favorites, now }),
+      notice: { kind: 'edited', skip },
     };
   });
 
 export const deleteSkip = (ref: SkipRef): WriteThunk =>
   commit((state, now) => {
     const skip = findSkip(selectLedger(state), ref);
-    if (!skip) return 'gone';
-    return {
-      event: userDataActions.skipReplaced({ from: skip, now }),
-      notice: { kind: 'deleted', skip },
-    };
+    return skip
+      ? { event: userDataActions.skipDeleted({ skip, now }), notice: { kind: 'deleted', skip } }
+      : 'gone';
   });

@@ -1,47 +1,62 @@
-import type { Moment } from '@/lib/domain/days';
-import { findSkip, refOf } from '@/lib/domain/ledger';
+import { newBadges } from '@/lib/domain/badges';
+import { fitsInBackup } from '@/lib/domain/capacity';
+import { findOverLimit } from '@/lib/domain/consistency';
+import type { UserData } from '@/lib/domain/model';
+import { summariseAll } from '@/lib/domain/totals';
+import { revertChange } from '@/lib/domain/undo';
 
-import type { Notice } from '../notices';
-import { selectMergeTargetId, selectLedger } from '../selectors';
-import { toastDismissed } from '../sessionSlice';
-import type { RootState } from '../types';
+import { replacesEverything, type ErrorCode, type Toast } from '../notices';
+import { selectLiveCategoryId, selectToasts, selectUserData } from '../selectors';
+import { dataSwapped } from '../sessionSlice';
+import { badgesHandedOn, toastDismissed } from '../toastsSlice';
 import { userDataActions } from '../userDataSlice';
 
-import { checkCategory } from './categories';
 import { commit, withErrorToast, type WriteThunk } from './commit';
-import { validateSkip } from './skips';
 
-function reversal(state: RootState, notice: Notice, now: Moment) {
-  if (notice.kind === 'merged') {
-    const { merge } = notice;
-    const holderId = selectMergeTargetId(state, merge.intoId) ?? merge.intoId;
-    return (
-      checkCategory(state, merge.category) ?? userDataActions.mergeUndone({ merge, holderId, now })
-    );
-  }
-  if (!('skip' in notice)) return 'gone';
-
-  const from = findSkip(selectLedger(state), refOf(notice.skip));
-  if (!from !== (notice.kind === 'deleted')) return 'gone';
-  if (notice.kind === 'recorded') return userDataActions.skipReplaced({ from, now });
-  const to = validateSkip(state, notice.kind === 'edited' ? notice.previous : notice.skip, from);
-  return typeof to === 'string' ? to : userDataActions.skipReplaced({ from, to, now });
+function limitError(reverted: UserData, current: UserData): ErrorCode | null {
+  const list = findOverLimit(reverted);
+  if (list === 'favorites') return 'tooManyFavorites';
+  if (list === 'heldItems') return 'tooManyHeld';
+  const [was, is] = [summariseAll(current.ledger), summariseAll(reverted.ledger)];
+  const grows = is.count > was.count || is.noteUnits > was.noteUnits;
+  return list || (grows && fitsInBackup(was) && !fitsInBackup(is)) ? 'full' : null;
 }
 
 /** The toast stays if the undo fails, so that it can be tried again. */
 export const undo =
   (toastId: number): WriteThunk =>
   async (dispatch, getState) => {
-    const toast = getState().session.toasts.find(({ id }) => id === toastId);
-    if (!toast) return null;
+    let undone: Toast | undefined;
     const error = await dispatch(
       withErrorToast(
         commit((state, now) => {
-          const event = reversal(state, toast.notice, now);
-          return typeof event === 'string' ? event : { event };
+          undone = selectToasts(state).find(({ id }) => id === toastId);
+          if (!undone?.change) return null;
+          const { before, after } = undone.change;
+          const current = selectUserData(state);
+          const userData = revertChange(current, before.userData, after, {
+            now,
+            resolveCategoryId: (id) => selectLiveCategoryId(state, id),
+          });
+          // A backup made in between does not hold the records that come back.
+          const device = replacesEverything(undone.notice)
+            ? { backedUpAt: before.device.backedUpAt }
+            : undefined;
+          return (
+            limitError(userData, current) ?? {
+              event: userDataActions.userDataReplaced({ userData, device, now }),
+            }
+          );
         }),
       ),
     );
-    if (!error) dispatch(toastDismissed(toastId));
-    return error;
+    if (error || !undone?.change) return error;
+
+    if (replacesEverything(undone.notice)) dispatch(dataSwapped());
+    dispatch(toastDismissed(toastId));
+    const { before, after } = undone.change;
+    const kept = newBadges(before.userData, selectUserData(getState()));
+    const badges = newBadges(before.userData, after).filter((key) => kept.includes(key));
+    if (badges.length) dispatch(badgesHandedOn({ fromId: toastId, badges }));
+    return null;
   };

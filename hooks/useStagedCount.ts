@@ -1,0 +1,12 @@
+import { startTransition, useEffect, useState } from 'react';
+
+/** Counts up to `total`, a step at a time and at low priority, for drawing that a tap may interrupt. */
+export function useStagedCount(total: number, isRunning: boolean): number {
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (!isRunning || count >= total) return;
+    const timer = setTimeout(() => startTransition(() => setCount(count + 1)));
+    return () => clearTimeout(timer);
+  }, [count, total, isRunning]);
+  return count;
+}
