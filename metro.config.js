@@ -17,7 +17,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, name, platform);
 };
 
-// The flag is compiled into the code: a release must never reuse a preview's cached modules.
-config.cacheVersion = `test-store-${process.env.EXPO_PUBLIC_TEST_STORE ?? '0'}`;
+// Both are compiled into the code: a release must never reuse a preview's or an older version's modules.
+config.cacheVersion = `${require('./app.json').expo.version}-test-store-${process.env.EXPO_PUBLIC_TEST_STORE ?? '0'}`;
 
 module.exports = config;

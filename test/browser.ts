@@ -1,7 +1,10 @@
 /** Puts rows in a site's storage through a page that loads none of the app. */
 export async function seedStorage(page, url, rows) {
   await page.goto(`${url}/metadata.json`);
-  await page.evaluate((entries) => entries.forEach((entry) => localStorage.setItem(...entry)), [...rows]);
+  await page.evaluate(
+    (entries) => entries.forEach((entry) => localStorage.setItem(...entry)),
+    [...rows],
+  );
 }
 
 const lastTaps = new WeakMap();
@@ -12,7 +15,8 @@ export async function aimAt(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   const point = { x: x + width / 2, y: y + height / 2 };
   const last = lastTaps.get(locator.page());
-  if (last && Math.hypot(point.x - last.x, point.y - last.y) < 30) await locator.page().waitForTimeout(500);
+  if (last && Math.hypot(point.x - last.x, point.y - last.y) < 30)
+    await locator.page().waitForTimeout(500);
   lastTaps.set(locator.page(), point);
   return point;
 }

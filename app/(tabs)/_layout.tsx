@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 
+import { Scene } from '@/components/shell/Scene';
 import { TabBar } from '@/components/shell/TabBar';
-import { TabScene } from '@/components/shell/TabScene';
 
 export default function TabsRoute() {
   return (
@@ -9,7 +9,7 @@ export default function TabsRoute() {
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children, navigation, route }) => {
         const { routes, index } = navigation.getState();
-        return <TabScene isHidden={routes[index]?.key !== route.key}>{children}</TabScene>;
+        return <Scene isHidden={routes[index]?.key !== route.key}>{children}</Scene>;
       }}
       screenOptions={{ headerShown: false }}
     >

@@ -76,7 +76,6 @@ function CalculatorPage({ link }: { link: CalculatorLink }) {
       )}
       {mode === 'target' && <TargetArrival calculator={calculator} />}
       {hasGrowth && <TermInputs rate={inputs.rate} years={inputs.years} />}
-      <HeldItemList />
       {curve && (
         <>
           <GrowthChart key={mode} curve={curve} />
@@ -86,6 +85,7 @@ function CalculatorPage({ link }: { link: CalculatorLink }) {
       <Text variant="bodySmall" color="muted">
         {t(goal ? 'calculator.goalAssumptions' : 'calculator.assumptions')}
       </Text>
+      <HeldItemList />
     </TabPage>
   );
 }

@@ -26,6 +26,12 @@ export function TargetInputs({ calculator: { inputs, choose, goals, goal }, onFo
       {goals.length > 0 && (
         <View style={styles.goals}>
           <ChipRow inset={ROW_INSETS.paddingHorizontal}>
+            <Chip
+              testID="target-typed"
+              label={t('calculator.anyAmount')}
+              selected={!goal}
+              onPress={() => choose({ goalId: undefined })}
+            />
             {goals.map((each) => (
               <Chip
                 key={each.id}
@@ -36,12 +42,6 @@ export function TargetInputs({ calculator: { inputs, choose, goals, goal }, onFo
               />
             ))}
           </ChipRow>
-          <Chip
-            testID="target-typed"
-            label={t('calculator.anyAmount')}
-            selected={!goal}
-            onPress={() => choose({ goalId: undefined })}
-          />
         </View>
       )}
       {goal ? (

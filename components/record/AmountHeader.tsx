@@ -51,6 +51,7 @@ export function AmountHeader({ title, entry, pin, onPress }: Props) {
             testID={sum ? 'record-sum' : undefined}
             variant="bodySmall"
             color={sum ? 'text' : 'muted'}
+            style={styles.caption}
             centered
             maxFontSizeMultiplier={1.2}
           >
@@ -86,7 +87,8 @@ export function AmountHeader({ title, entry, pin, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -8, paddingTop: 2 },
+  header: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -8, paddingTop: 4 },
   amount: { flex: 1, alignItems: 'center' },
+  caption: { minHeight: 19 },
   spacer: { width: MIN_TOUCH_SIZE },
 });

@@ -5,19 +5,14 @@ import { View } from 'react-native';
 import { ListCard } from '@/components/ui/Card';
 import { IconAvatar } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
-import { ListItem, SwitchItem } from '@/components/ui/ListItem';
+import { ListItem } from '@/components/ui/ListItem';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { goBack } from '@/hooks/navigation';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { selectSettings } from '@/lib/store/selectors';
-import { changeSettings } from '@/lib/store/thunks/settings';
 
 export function AboutScreen() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { diagnosticsEnabled } = useAppSelector(selectSettings);
   return (
     <Page title={t('settings.about')} onBack={goBack}>
       <View style={layout.center}>
@@ -40,13 +35,6 @@ export function AboutScreen() {
           testID="about-privacy"
           title={t('privacy.title')}
           onPress={() => router.navigate('/settings/privacy')}
-        />
-        <SwitchItem
-          testID="settings-diagnostics"
-          title={t('settings.diagnostics')}
-          description={t('settings.diagnosticsHint')}
-          value={diagnosticsEnabled}
-          onValueChange={(value) => dispatch(changeSettings({ diagnosticsEnabled: value }))}
         />
       </ListCard>
     </Page>

@@ -20,7 +20,8 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isPro = useAppSelector(selectIsPro);
-  const { themeColor, themeTone, weekStart, openOnPad } = useAppSelector(selectSettings);
+  const { themeColor, themeTone, weekStart, openOnPad, diagnosticsEnabled } =
+    useAppSelector(selectSettings);
   const lastExportAt = useAppSelector((state) => selectDevice(state).lastExportAt);
   const lastExport = lastExportAt
     ? t('backup.lastExport', { when: formatDate(t, dayOf(lastExportAt), 'dayYear') })
@@ -87,6 +88,15 @@ export function SettingsScreen() {
           title={t('pro.title')}
           description={t(isPro ? 'pro.active' : 'settings.proHint')}
           onPress={openPaywall}
+        />
+      </ListCard>
+      <ListCard>
+        <SwitchItem
+          testID="settings-diagnostics"
+          title={t('settings.diagnostics')}
+          description={t('settings.diagnosticsHint')}
+          value={diagnosticsEnabled}
+          onValueChange={(value) => dispatch(changeSettings({ diagnosticsEnabled: value }))}
         />
         <ListItem
           testID="settings-about"

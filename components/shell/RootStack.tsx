@@ -1,5 +1,6 @@
 import { Stack, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/components/toasts/ToastHost';
@@ -9,11 +10,22 @@ import { useAppStore } from '@/hooks/store';
 import { useLifecycle } from '@/hooks/useLifecycle';
 import { selectSettings } from '@/lib/store/selectors';
 
+import { Scene } from './Scene';
+
 const SHEET = {
   presentation: 'transparentModal',
   // The sheet slides by itself, and iOS ignores the duration of a modal's own animation.
   animation: 'none',
   contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+const SHEET_ROUTES = ['record', 'share'];
+
+// In a browser the router takes a covered page out of layout, unless the one over it is transparent.
+// A virtual list there would measure every row as empty, and mount them all.
+const PAGE = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : undefined,
 } as const;
 
 export function RootStack() {
@@ -22,12 +34,21 @@ export function RootStack() {
   return (
     <GestureHandlerRootView>
       <Stack
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <DialogHost>{children}</DialogHost>}
+        screenOptions={PAGE}
+        screenLayout={({ children, navigation, route }) => {
+          const { routes } = navigation.getState();
+          const above = routes.slice(routes.findIndex(({ key }) => key === route.key) + 1);
+          return (
+            <Scene isHidden={above.some(({ name }) => !SHEET_ROUTES.includes(name))}>
+              <DialogHost>{children}</DialogHost>
+            </Scene>
+          );
+        }}
       >
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="record" options={SHEET} />
-        <Stack.Screen name="share" options={SHEET} />
+        {SHEET_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={SHEET} />
+        ))}
       </Stack>
       <ToastHost />
       <OpenOnPad />

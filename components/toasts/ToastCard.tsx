@@ -48,6 +48,7 @@ export function ToastCard({ toast, isNewest, onFocusChange }: Props) {
   const isReduced = useReducedMotion();
   const { id, notice, reachedGoalId } = toast;
   const badge = toast.badges.at(-1);
+  const shared = reached && reachedGoalId ? { goal: reachedGoalId } : badge && { badge };
   const color = reached ? '#FFFFFF' : palette.card;
   const backgroundColor = notice.kind === 'recorded' ? palette.money : palette.text;
 
@@ -65,18 +66,12 @@ export function ToastCard({ toast, isNewest, onFocusChange }: Props) {
       {...focus}
       style={[styles.toast, { backgroundColor }, !isReduced && (reached ? POP : RISE)]}
     >
-      {reached && reachedGoalId && (
+      {reached && (
         <>
           <LinearGradient colors={cardGradient('teal')} style={styles.gradient} />
           <View testID="goal-reached" style={[styles.line, styles.reached]}>
-            <IconAvatar name="trophy" color={categoryColor('amber', true)} size={52} />
+            <IconAvatar name="trophy" color={categoryColor('amber', true)} size={44} />
             <View style={layout.fill}>{line(reached, 'titleLarge')}</View>
-            <ToastAction
-              testID="toast-share"
-              color={color}
-              label={t('common.share')}
-              onPress={() => openShare({ goal: reachedGoalId })}
-            />
           </View>
         </>
       )}
@@ -84,7 +79,6 @@ export function ToastCard({ toast, isNewest, onFocusChange }: Props) {
         <View style={styles.text}>
           {line(title, 'labelLarge')}
           {isNewest && !reached && detail !== undefined && line(detail, 'bodySmall')}
-          {reached && badge && line(badgeLine, 'bodySmall')}
         </View>
         {toast.change && (
           <ToastAction
@@ -102,14 +96,14 @@ export function ToastCard({ toast, isNewest, onFocusChange }: Props) {
           onPress={() => dispatch(toastDismissed(id))}
         />
       </View>
-      {badge && !reached && (
+      {shared && (
         <View style={[styles.line, styles.badgeLine, { borderColor: `${color}33` }]}>
-          <View style={layout.fill}>{line(badgeLine, 'bodySmall')}</View>
+          <View style={layout.fill}>{line(badgeLine || t('toast.tellSomeone'), 'bodySmall')}</View>
           <ToastAction
             testID="toast-share"
             color={color}
             label={t('common.share')}
-            onPress={() => openShare({ badge })}
+            onPress={() => openShare(shared)}
           />
         </View>
       )}

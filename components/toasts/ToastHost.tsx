@@ -6,7 +6,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 import { useIsDialogOpen } from '@/components/ui/DialogHost';
 import { useAppSelector } from '@/hooks/store';
-import { selectToasts } from '@/lib/store/selectors';
+import { selectHomeChips, selectToasts } from '@/lib/store/selectors';
 import { FAB_CLEARANCE, GAP, TAB_BAR_HEIGHT } from '@/lib/theme/tokens';
 
 import { ToastCard } from './ToastCard';
@@ -32,7 +32,10 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const [focusedId, setFocusedId] = useState<number | null>(null);
   // On a short Home, Undo would appear over the repeat chip that was just tapped.
-  const atTop = useWindowDimensions().height < SHORT_SCREEN && pathname === '/';
+  const hasChips = useAppSelector(
+    (state) => Object.values(selectHomeChips(state)).flat().length > 0,
+  );
+  const atTop = useWindowDimensions().height < SHORT_SCREEN && pathname === '/' && hasChips;
   const isCovered = useIsDialogOpen() || pathname === '/record' || pathname === '/share';
   const bottom =
     insets.bottom +

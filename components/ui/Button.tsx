@@ -72,7 +72,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  content: { minHeight: 48, paddingHorizontal: 10 },
-  textContent: { paddingHorizontal: 4 },
+  content: { minHeight: 48, minWidth: 96, paddingHorizontal: 10 },
+  textContent: { minWidth: 0, paddingHorizontal: 4 },
   label: { ...TYPOGRAPHY.titleSmall, flexShrink: 1, marginVertical: 6 },
 });

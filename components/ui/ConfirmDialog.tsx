@@ -57,7 +57,14 @@ export function ConfirmDialog({
         contentContainerStyle={layout.fill}
       >
         <KeyboardAvoidingView behavior="padding" style={styles.center}>
-          <Card padded testID="dialog" role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+          <Card
+            padded
+            testID="dialog"
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={styles.dialog}
+          >
             <HardwareKeys onEscape={cancel} />
             <ScrollView
               style={styles.scroller}

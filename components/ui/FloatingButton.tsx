@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FAB } from 'react-native-paper';
 
 import { useGuardedPress } from '@/lib/platform/useGuardedPress';
 import { GUTTER, TYPOGRAPHY } from '@/lib/theme/tokens';
+import { usePalette } from '@/lib/theme/usePalette';
 
 import { iconSource } from './Icon';
 
@@ -14,7 +15,8 @@ type Props = {
 };
 
 export function FloatingButton({ label, testID, docked, onPress }: Props) {
-  return (
+  const { line } = usePalette();
+  const button = (
     <FAB
       animated={false}
       mode={docked ? 'flat' : 'elevated'}
@@ -28,11 +30,13 @@ export function FloatingButton({ label, testID, docked, onPress }: Props) {
       style={docked ? styles.docked : styles.floating}
     />
   );
+  return docked ? <View style={[styles.band, { borderColor: line }]}>{button}</View> : button;
 }
 
 const THEME = { fonts: { labelLarge: TYPOGRAPHY.titleSmall } };
 
 const styles = StyleSheet.create({
-  docked: { marginHorizontal: GUTTER, marginVertical: 6, borderRadius: 28 },
+  band: { paddingHorizontal: GUTTER, paddingVertical: 6, borderTopWidth: 1 },
+  docked: { borderRadius: 28 },
   floating: { position: 'absolute', right: GUTTER, bottom: GUTTER, borderRadius: 28 },
 });

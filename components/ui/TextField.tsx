@@ -82,7 +82,7 @@ export function TextField({
           returnKeyType="done"
           maxFontSizeMultiplier={2}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          underlineColor={line}
+          underlineColor={flush || right || children ? line : 'transparent'}
           {...input}
           value={value}
           error={Boolean(error)}

@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -60,8 +59,9 @@ export const shiftDay = (day: Day, by: number): Day => dayOfDate(addDays(noonOf(
 export const shiftMonth = (month: Month, by: number): Month =>
   monthOf(shiftDayByMonths(firstDayOf(month), by));
 
+// A day is parsed as midnight UTC, where every day has 24 hours.
 export const daysApart = (from: Day, to: Day): number =>
-  differenceInCalendarDays(noonOf(to), noonOf(from));
+  (Date.parse(to) - Date.parse(from)) / 86_400_000;
 
 export const monthRange = (month: Month): DayRange => ({
   from: firstDayOf(month),

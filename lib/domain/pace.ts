@@ -1,9 +1,20 @@
-import { ALL_DAYS, dayOf, daysApart, shiftDay, type Day } from './days';
+import {
+  ALL_DAYS,
+  dayOf,
+  daysApart,
+  isWithin,
+  monthOf,
+  shiftDay,
+  type Day,
+  type DayRange,
+} from './days';
 import { createPlan, DEFAULT_YEARS, futureValue, TIMES_A_YEAR } from './growth';
 import { byFrequency } from './habits';
+import { monthsOldestFirst } from './ledger';
 import { latestSkips } from './listing';
+import { memoByIdentity, memoLast } from './memo';
 import type { Ledger, Skip } from './model';
-import { summariseRange, tallyIn } from './totals';
+import { matchesFilter, summariseMonth, summariseRange, tallyIn } from './totals';
 
 export const PACE_RULES = {
   windowDays: 120,
@@ -42,23 +53,75 @@ function median(sorted: ArrayLike<number>): number {
   return ((sorted[Math.floor(middle)] ?? 0) + (sorted[Math.ceil(middle)] ?? 0)) / 2;
 }
 
-const sortedAmounts = (skips: Skip[]) => new Int32Array(skips.map((skip) => skip.amountYen)).sort();
+const amountsOf = (skips: readonly Skip[]) => new Int32Array(skips.map((skip) => skip.amountYen));
+
+// Cached by month, so that a save goes through its own month's records and no others.
+const amountsIn = memoByIdentity((skips: readonly Skip[]) =>
+  memoLast((query: string) => {
+    const { range, categoryId } = JSON.parse(query);
+    return amountsOf(
+      skips.filter(
+        (skip) => matchesFilter(skip, { categoryId }) && isWithin(dayOf(skip.occurredAt), range),
+      ),
+    );
+  }),
+);
+
+const monthsIn = (ledger: Ledger, { from, to }: DayRange) =>
+  monthsOldestFirst(ledger).flatMap(([month, skips]) =>
+    month >= monthOf(from) && month <= monthOf(to) ? [skips] : [],
+  );
 
 /** Ten times the median or more, with fewer than three records of at least half the size. */
-function findOneOffs(skips: Skip[]): Skip[] {
-  const amounts = sortedAmounts(skips);
-  const least = PACE_RULES.oneOffRatio * median(amounts);
+function findOneOffs(ledger: Ledger, range: DayRange, categoryId: string | null): Skip[] {
+  const query = JSON.stringify({ range, categoryId });
+  const parts = monthsIn(ledger, range).map((skips) => amountsIn(skips)(query));
+  const amounts = new Int32Array(parts.reduce((length, part) => length + part.length, 0));
+  let at = 0;
+  for (const part of parts) {
+    amounts.set(part, at);
+    at += part.length;
+  }
+  amounts.sort();
+
   const thirdLargest = amounts[amounts.length - 3] ?? 0;
-  return skips.filter(({ amountYen }) => amountYen >= least && thirdLargest < amountYen / 2);
+  const isOneOff = (yen: number) =>
+    yen >= PACE_RULES.oneOffRatio * median(amounts) && thirdLargest < yen / 2;
+  const sizes = amounts.subarray(-2).filter(isOneOff);
+  if (sizes.length === 0) return [];
+  return monthsIn(ledger, range)
+    .filter((_, index) => sizes.some((yen) => parts[index]?.includes(yen)))
+    .flatMap((skips) => skips.filter((skip) => sizes.includes(skip.amountYen)))
+    .filter(
+      (skip) => matchesFilter(skip, { categoryId }) && isWithin(dayOf(skip.occurredAt), range),
+    );
 }
 
-const recentSkips = (ledger: Ledger, today: Day, categoryId: string | null) =>
-  latestSkips(
-    ledger,
-    { from: shiftDay(today, 1 - PACE_RULES.windowDays), to: today },
-    { categoryId },
-    Infinity,
-  );
+const windowUpTo = (today: Day): DayRange => ({
+  from: shiftDay(today, 1 - PACE_RULES.windowDays),
+  to: today,
+});
+
+/** Each day that has records besides those left out, newest first. */
+function recordedDaysOf(
+  ledger: Ledger,
+  range: DayRange,
+  categoryId: string | null,
+  leftOut: Skip[],
+) {
+  return monthsIn(ledger, range)
+    .flatMap((skips) => [...summariseMonth(skips).days])
+    .flatMap(([day, summary]) => {
+      const tally = leftOut
+        .filter((skip) => dayOf(skip.occurredAt) === day)
+        .reduce(
+          ({ yen, count }, skip) => ({ yen: yen - skip.amountYen, count: count - 1 }),
+          tallyIn(summary, { categoryId }),
+        );
+      return isWithin(day, range) && tally.count > 0 ? [{ day, ...tally }] : [];
+    })
+    .reverse();
+}
 
 export type PaceScope = { categoryId?: string | null; countsOneOffs?: boolean };
 
@@ -67,27 +130,23 @@ export function paceOn(
   today: Day,
   { categoryId = null, countsOneOffs = false }: PaceScope = {},
 ): Pace {
-  const skips = recentSkips(ledger, today, categoryId);
-  const oneOffs = findOneOffs(skips);
+  const range = windowUpTo(today);
+  const oneOffs = findOneOffs(ledger, range, categoryId);
+  const all = recordedDaysOf(ledger, range, categoryId, countsOneOffs ? [] : oneOffs);
 
-  // Newest first, back to the latest long break.
-  let [yen, count, recordedDays, first, last] = [0, 0, 0, today, today];
-  let isAfterBreak =
-    skips.length === 0 &&
+  const breakAt = all.findIndex(
+    ({ day }, index) => daysApart(day, all[index - 1]?.day ?? today) > PACE_RULES.longestBreak,
+  );
+  const counted = breakAt < 0 ? all : all.slice(0, breakAt);
+  const yen = counted.reduce((sum, each) => sum + each.yen, 0);
+  const count = counted.reduce((sum, each) => sum + each.count, 0);
+  const [first, last, recordedDays] = [
+    counted.at(-1)?.day ?? today,
+    counted[0]?.day ?? today,
+    counted.length,
+  ];
+  const hasOlder = () =>
     tallyIn(summariseRange(ledger, { from: ALL_DAYS.from, to: today }), { categoryId }).count > 0;
-  for (const skip of skips) {
-    if (!countsOneOffs && oneOffs.includes(skip)) continue;
-    if (count === 0 || !skip.occurredAt.startsWith(first)) {
-      const day = dayOf(skip.occurredAt);
-      isAfterBreak = daysApart(day, first) > PACE_RULES.longestBreak;
-      if (isAfterBreak) break;
-      if (count === 0) last = day;
-      first = day;
-      recordedDays += 1;
-    }
-    yen += skip.amountYen;
-    count += 1;
-  }
 
   const missing = {
     recordedDays: Math.max(PACE_RULES.recordedDays - recordedDays, 0),
@@ -106,20 +165,21 @@ export function paceOn(
     since: count ? first : null,
     oneOffs,
     missing,
-    isAfterBreak,
+    isAfterBreak: breakAt >= 0 || (all.length === 0 && hasOlder()),
   };
 }
 
+const TYPICAL_SAMPLE = 200;
+
 export type TypicalSkip = { categoryId: string; yen: number };
 
-/** The median amount of the category skipped most often lately, or ever. */
+/** The median amount of the category skipped most often lately. */
 export function typicalSkip(ledger: Ledger, today: Day): TypicalSkip | undefined {
-  const recent = recentSkips(ledger, today, null);
-  const skips = recent.length ? recent : latestSkips(ledger, ALL_DAYS, {}, 200);
+  const skips = latestSkips(ledger, { from: ALL_DAYS.from, to: today }, {}, TYPICAL_SAMPLE);
   const [commonest] = byFrequency(skips, (skip) => skip.categoryId);
   if (!commonest) return undefined;
   // The lower of two middle amounts, so that it is one that was really skipped.
-  const yen = sortedAmounts(commonest.skips)[Math.floor((commonest.skips.length - 1) / 2)] ?? 0;
+  const yen = amountsOf(commonest.skips).sort()[Math.floor((commonest.skips.length - 1) / 2)] ?? 0;
   return { categoryId: commonest.latest.categoryId, yen };
 }
 

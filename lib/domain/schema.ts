@@ -68,12 +68,12 @@ export const skipSchema = z.object({
 });
 
 /**
- * The record, if `skipSchema` would take it exactly as it is. The schema itself is too slow for a
+ * Whether `skipSchema` would take a record's fields as they are. The schema itself is too slow for a
  * long history, so loading and import ask this first.
  */
-export function cleanSkip(record: Record<string, unknown>): Skip | null {
+export function isCleanSkip(record: Record<string, unknown>): record is Skip {
   const { id, amountYen, categoryId, goalId, note, occurredAt, createdAt, updatedAt } = record;
-  const isClean =
+  return (
     isId(id) &&
     typeof amountYen === 'number' &&
     isAmount(amountYen) &&
@@ -89,10 +89,8 @@ export function cleanSkip(record: Record<string, unknown>): Skip | null {
     typeof createdAt === 'string' &&
     isInstant(createdAt) &&
     typeof updatedAt === 'string' &&
-    (updatedAt === createdAt || isInstant(updatedAt));
-  return isClean
-    ? { id, amountYen, categoryId, goalId, note, occurredAt, createdAt, updatedAt }
-    : null;
+    (updatedAt === createdAt || isInstant(updatedAt))
+  );
 }
 
 export const categorySchema = z.object({

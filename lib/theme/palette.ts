@@ -73,9 +73,7 @@ export function createPalette(colorKey: ColorKey, tone: Tone, dark: boolean) {
   const base = dark ? NEUTRALS.dark : NEUTRALS.light;
   const { whiten, blacken, saturate, tint } = TONE_RECIPES[tone];
   const isInk = colorKey === 'slate' && tone === 'standard';
-  const hue = Color(isInk ? base.control : themeBaseColor(colorKey, dark)).saturate(
-    saturate,
-  );
+  const hue = Color(isInk ? base.control : themeBaseColor(colorKey, dark)).saturate(saturate);
   const page = Color(base.page).mix(hue, tint).hex();
   // A dark page brightens as it takes on a colour, so its cards and lines have to keep ahead of it.
   const lifted = (color: string) => (dark ? Color(color).mix(hue, tint).hex() : color);

@@ -6,7 +6,7 @@ import { findInconsistency, findOverLimit } from '../consistency';
 import { monthOf, type Instant } from '../days';
 import { sortedMonth } from '../ledger';
 import { LIMITS, type Ledger, type Skip, type UserData } from '../model';
-import { cleanSkip, instantSchema, skipSchema, userDetailsSchema } from '../schema';
+import { instantSchema, isCleanSkip, skipSchema, userDetailsSchema } from '../schema';
 import { summariseAll, summariseMonth } from '../totals';
 
 import { BACKUP_MIGRATIONS, BACKUP_VERSION, type ImportError } from './format';
@@ -82,10 +82,14 @@ function* checkRecords(records: unknown[], { categories, goals }: Omit<UserData,
 
   for (let index = 0; index < records.length; index++) {
     if (index % RECORDS_PER_STEP === 0) yield 0.4 + (0.4 * index) / records.length;
-    const record = records[index];
-    let skip = cleanSkip(Object(record));
+    // Copied, to leave unknown keys behind.
+    const { id, amountYen, categoryId, goalId, note, occurredAt, createdAt, updatedAt } = Object(
+      records[index],
+    );
+    const record = { id, amountYen, categoryId, goalId, note, occurredAt, createdAt, updatedAt };
+    let skip: Skip | undefined = isCleanSkip(record) ? record : undefined;
     if (!skip) {
-      const { data, error } = skipSchema.safeParse(record);
+      const { data, error } = skipSchema.safeParse(records[index]);
       if (!data)
         return fieldError({ records }, ['records', index, ...(error.issues[0]?.path ?? [])]);
       skip = data;

@@ -16,7 +16,7 @@ export const settings = defineStrings(
       'Notes anonymous crash and usage events while the app is open, never amounts or notes. Nothing is sent.',
     openOnPad: 'Open on the number pad',
     openOnPadHint: 'The app starts ready to record.',
-    aboutHint: 'Privacy and diagnostics',
+    aboutHint: 'Version and privacy policy',
     about: 'About',
   },
   {
@@ -34,7 +34,7 @@ export const settings = defineStrings(
       'アプリの使用中だけ、エラーと利用状況を匿名で端末内に記録します。金額やメモは含まず、どこにも送信しません。',
     openOnPad: '開いたらすぐ入力',
     openOnPadHint: 'アプリを開くと、金額の入力から始まります。',
-    aboutHint: 'プライバシー・診断データ',
+    aboutHint: 'バージョン・プライバシーポリシー',
     about: 'このアプリについて',
   },
 );

@@ -1,5 +1,5 @@
 import type { Skip } from '@/lib/domain/model';
-import { cleanSkip } from '@/lib/domain/schema';
+import { isCleanSkip } from '@/lib/domain/schema';
 
 /** Rows are tuples, and name their category and goal by position in `refs`. */
 export function encodePage(skips: readonly Skip[]): string {
@@ -18,19 +18,20 @@ export function encodePage(skips: readonly Skip[]): string {
   return JSON.stringify({ refs, rows });
 }
 
-const decodeRow = (row: unknown, refs: unknown[]): Skip | null =>
-  Array.isArray(row)
-    ? cleanSkip({
-        id: row[0],
-        amountYen: row[1],
-        categoryId: refs[row[2]],
-        goalId: refs[row[3]],
-        note: row[4],
-        occurredAt: row[5],
-        createdAt: row[6],
-        updatedAt: row[7] === 0 ? row[6] : row[7],
-      })
-    : null;
+function decodeRow(row: unknown, refs: unknown[]): Skip | null {
+  if (!Array.isArray(row)) return null;
+  const skip = {
+    id: row[0],
+    amountYen: row[1],
+    categoryId: refs[row[2]],
+    goalId: refs[row[3]],
+    note: row[4],
+    occurredAt: row[5],
+    createdAt: row[6],
+    updatedAt: row[7] === 0 ? row[6] : row[7],
+  };
+  return isCleanSkip(skip) ? skip : null;
+}
 
 /** A row that is not a valid record comes back as null. So does a page with no rows to be found. */
 export function decodePage(page: unknown): (Skip | null)[] {

@@ -24,9 +24,7 @@ test('a save is confirmed only once it is durable', async () => {
   expect(app.toasts()).toEqual([]);
   release();
   expect(await saving).toBeNull();
-  expect(app.toasts()).toMatchObject([
-    { notice: { kind: 'recorded' }, badges: ['count-1'] },
-  ]);
+  expect(app.toasts()).toMatchObject([{ notice: { kind: 'recorded' }, badges: ['count-1'] }]);
 });
 
 test('one failed save among several takes back only itself', async () => {

@@ -1,5 +1,6 @@
 import type { Store } from '@reduxjs/toolkit';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { Inert } from '@/components/ui/Inert';
@@ -26,15 +27,19 @@ function pausable(store: Store<RootState>) {
   };
 }
 
-/** A hidden tab stays mounted, but does no work until it is shown, and a keyboard cannot reach it. */
-export function TabScene({ isHidden, children }: { isHidden: boolean; children: ReactNode }) {
+/** A hidden tab or a covered page stays mounted, but does no work until it is shown, and a keyboard cannot reach it. */
+export function Scene({ isHidden, children }: { isHidden: boolean; children: ReactNode }) {
   const appStore = useAppStore();
   const [{ store, setPaused }] = useState(() => pausable(appStore));
   useLayoutEffect(() => setPaused(isHidden), [setPaused, isHidden]);
 
   return (
-    <Inert when={isHidden} style={layout.fill}>
+    <Inert when={isHidden} style={[layout.fill, isHidden && styles.hidden]}>
       <Provider store={store}>{children}</Provider>
     </Inert>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: Platform.select<object>({ web: { visibility: 'hidden' }, default: {} }),
+});
