@@ -77,7 +77,7 @@ module.exports = defineConfig([
     ignores: ['components/ui/**', ...tests],
     rules: { 'no-restricted-imports': ['error', { paths: unguardedControls }] },
   },
-  { files: ['lib/platform/clock.ts'], rules: { 'no-restricted-syntax': 'off' } },
+  { files: ['lib/platform/clock*.ts'], rules: { 'no-restricted-syntax': 'off' } },
   {
     files: ['lib/domain/**'],
     ignores: tests,

@@ -25,9 +25,6 @@ const project = (platform, testMatch) => ({
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
-    // As in Metro. The compiled copy's gesture callbacks cannot be made into worklets.
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   setupFilesAfterEnv: ['<rootDir>/test/phoneSetup.ts'],
   transformIgnorePatterns: [

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { shiftDay } from '@/lib/domain/days';
 import { ledgerOf } from '@/lib/domain/ledger';
 import { initialDeviceState, initialUserData, updateGoalsAndBadges } from '@/lib/domain/userData';
-import { withStorageLock } from '@/lib/platform/storageLock';
 import { createStorageEngine } from '@/lib/store/storage/storageEngine';
 
 import { fakeStorage } from './fakeStorage';
@@ -78,7 +77,7 @@ export function userDataOf({ skips = [], settings = {}, today = TODAY, ...detail
 /** The rows that the app would have stored for this data. */
 export async function storedRows({ entitlement = null, device = {}, ...data } = {}) {
   const storage = fakeStorage();
-  await createStorageEngine(storage, { newId: randomUUID, withStorageLock }).overwrite({
+  await createStorageEngine(storage, randomUUID).overwrite({
     userData: userDataOf(data),
     device: { ...initialDeviceState(), entitlement, ...device },
   });

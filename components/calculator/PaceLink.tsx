@@ -2,7 +2,7 @@ import { Card } from '@/components/ui/Card';
 import { IconAvatar } from '@/components/ui/Icon';
 import { ListItem } from '@/components/ui/ListItem';
 import { useAppSelector } from '@/hooks/store';
-import { useDeferredLedger } from '@/hooks/useSkipList';
+import { useDeferredLedger } from '@/hooks/useDeferredLedger';
 import { useTabLinks } from '@/hooks/useTabLinks';
 import { DEFAULT_YEARS } from '@/lib/domain/growth';
 import { formatYen } from '@/lib/domain/money';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { Section } from '@/components/ui/Section';
-import { useDeferredLedger } from '@/hooks/useSkipList';
+import { useDeferredLedger } from '@/hooks/useDeferredLedger';
 import { rankCategories } from '@/lib/domain/breakdown';
 import { ALL_DAYS } from '@/lib/domain/days';
 import { useTranslation } from '@/lib/i18n/useTranslation';

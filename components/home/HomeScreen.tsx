@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { PaceLink } from '@/components/calculator/PaceLink';
@@ -7,7 +8,7 @@ import { RepeatChips } from '@/components/chips/RepeatChips';
 import { TopGoal } from '@/components/goals/TopGoal';
 import { DueItemCard } from '@/components/later/DueItemCard';
 import { RecordButton } from '@/components/record/RecordButton';
-import { useSheetPreload } from '@/components/record/useSheetPreload';
+import { SheetPreload } from '@/components/record/SheetPreload';
 import { LatestSkips } from '@/components/skips/LatestSkips';
 import { TabPage } from '@/components/ui/TabPage';
 import { useAppSelector } from '@/hooks/store';
@@ -47,8 +48,11 @@ export function HomeScreen() {
 
 /** Drawn after the first frame and the Record sheet's code, and not while that sheet is opening. */
 function LowerSections({ hasRecords }: { hasRecords: boolean }) {
-  const isSheetLoaded = useSheetPreload();
-  const shown = useStagedCount(hasRecords ? 4 : 1, useIsFocused() && isSheetLoaded);
+  const isFocused = useIsFocused();
+  const hasPainted = useStagedCount(1, isFocused) > 0;
+  const [isSheetLoaded, setIsSheetLoaded] = useState(false);
+  const shown = useStagedCount(hasRecords ? 4 : 1, isFocused && isSheetLoaded);
+  if (hasPainted && !isSheetLoaded) return <SheetPreload onDone={() => setIsSheetLoaded(true)} />;
   return (
     <>
       {shown > 0 && <TopGoal invites={hasRecords} />}

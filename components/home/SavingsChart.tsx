@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAppSelector } from '@/hooks/store';
 import { useDateText } from '@/hooks/useDateText';
-import { useDeferredLedger } from '@/hooks/useSkipList';
+import { useDeferredLedger } from '@/hooks/useDeferredLedger';
 import { useTabLinks } from '@/hooks/useTabLinks';
 import {
   CHART_PERIODS,

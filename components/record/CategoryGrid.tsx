@@ -1,5 +1,11 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -62,15 +68,19 @@ export const CategoryGrid = memo(function CategoryGrid({
   const categories = useAppSelector(selectCategories).filter(
     ({ id, hidden }) => !hidden || id === keptId,
   );
+  // Measuring slows the sheet's opening, and two rows of the usual size always fit.
+  const { fontScale, height } = useWindowDimensions();
+  const mayScroll = categories.length >= 8 || fontScale > 1 || height < 640;
   const { scroller, hasMore, scrollProps, onTileLayout } = useGridScroll(selectedId);
 
   return (
     <View style={styles.frame}>
       <ScrollView
+        key={String(mayScroll)}
         ref={scroller}
         keyboardShouldPersistTaps="handled"
         persistentScrollbar
-        {...scrollProps}
+        {...(mayScroll && scrollProps)}
       >
         <View style={styles.grid}>
           {categories.map(({ id }) => {
@@ -83,7 +93,9 @@ export const CategoryGrid = memo(function CategoryGrid({
                 icon={icon}
                 color={color}
                 selected={id === selectedId}
-                onLayout={(event: LayoutChangeEvent) => onTileLayout(id, event)}
+                onLayout={
+                  mayScroll ? (event: LayoutChangeEvent) => onTileLayout(id, event) : undefined
+                }
                 onPress={() => onChange({ categoryId: id })}
               />
             );

@@ -1,6 +1,7 @@
 import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { useDateText } from '@/hooks/useDateText';
+import { useDeferredLedger } from '@/hooks/useDeferredLedger';
 import { useSkipList } from '@/hooks/useSkipList';
 import { useTabLinks } from '@/hooks/useTabLinks';
 import { dayOf } from '@/lib/domain/days';
@@ -18,7 +19,7 @@ export function LatestSkips({ list, categoryId = null, onSelect }: Props) {
   const { t } = useTranslation();
   const dates = useDateText();
   const { openHistory } = useTabLinks();
-  const { rows, lockedCount } = useSkipList(SHOWN, { categoryId });
+  const { rows, lockedCount } = useSkipList(useDeferredLedger(), SHOWN, { categoryId });
 
   return (
     <Section

@@ -71,7 +71,7 @@ export const SkipItem = memo(function SkipItem({
             selection={{ isSelected, onToggle: () => onToggle(skip) }}
           />
         ) : (
-          <SwipeToDelete itemKey={skip.id} onDelete={remove}>
+          <SwipeToDelete onDelete={remove}>
             <SkipRow skip={skip} testID={testID} onDelete={remove} />
           </SwipeToDelete>
         )}

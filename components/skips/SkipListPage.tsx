@@ -1,13 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PageFrame, type PageFrameProps } from '@/components/ui/PageFrame';
+import { useAppSelector } from '@/hooks/store';
 import { useSkipList } from '@/hooks/useSkipList';
 import type { DayRange } from '@/lib/domain/days';
 import type { ListedSkip } from '@/lib/domain/listing';
 import type { Skip } from '@/lib/domain/model';
 import type { SkipFilter } from '@/lib/domain/totals';
+import { selectLedger } from '@/lib/store/selectors';
 
 import { LockedBanner } from './LockedBanner';
 import { SkipItem } from './SkipItem';
@@ -25,6 +27,7 @@ type Props = SkipFilter &
   };
 
 const BATCH = 100;
+const ROW_HEIGHT = 64;
 
 /** A page of records of any length: rows are read in batches, and only those near the view are mounted. */
 export function SkipListPage({
@@ -42,7 +45,13 @@ export function SkipListPage({
   const [read, setRead] = useState({ query, limit: BATCH });
   if (read.query !== query) setRead({ query, limit: BATCH });
   const { limit } = read;
-  const { rows, lockedCount } = useSkipList(limit, { categoryId, goalId }, range);
+  const { height } = useWindowDimensions();
+  const { rows, lockedCount } = useSkipList(
+    useAppSelector(selectLedger),
+    limit,
+    { categoryId, goalId },
+    range,
+  );
 
   return (
     <PageFrame {...frame}>
@@ -64,6 +73,8 @@ export function SkipListPage({
           // Holding the first row in place would hide a new record above it.
           maintainVisibleContentPosition={{ disabled: true }}
           drawDistance={120}
+          // A screenful in one pass. Left alone, the list measures after every two rows.
+          overrideProps={{ initialDrawBatchSize: Math.ceil(height / ROW_HEIGHT) - 3 }}
           onScroll={({ nativeEvent }) => scrollY.setValue(nativeEvent.contentOffset.y)}
           onEndReachedThreshold={3}
           onEndReached={() => rows.length === limit && setRead({ query, limit: 2 * limit })}

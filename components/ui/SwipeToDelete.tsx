@@ -1,47 +1,70 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useState, type ReactNode } from 'react';
+import { Animated, PanResponder, Platform, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/lib/theme/usePalette';
 
 import { Icon } from './Icon';
+import { layout } from './layout';
 
-type Props = { itemKey: string; onDelete: () => Promise<unknown>; children: ReactNode };
+type Props = { onDelete: () => void; children: ReactNode };
 
+const START_DISTANCE = 10;
 const TRIGGER_DISTANCE = 96;
 
-/** Swiping left far enough, then letting go, deletes at once. */
-export function SwipeToDelete({ itemKey, onDelete, children }: Props) {
+/**
+ * Swiping left far enough, then letting go, acts at once.
+ * It uses the built-in responder: gesture-handler's swipeable nearly doubles the time a list takes to open.
+ */
+export function SwipeToDelete({ onDelete, children }: Props) {
   const { danger, page, card } = usePalette();
-  const swipeable = useRef<SwipeableMethods>(null);
-  // A list reuses the row for other items, which must not inherit a swipe.
-  const [swipedKey, setSwipedKey] = useState<string | null>(null);
-  const swiping = swipedKey === itemKey;
-  useLayoutEffect(() => (swiping ? swipeable.current?.reset : undefined), [swiping]);
+  const [offset] = useState(() => new Animated.Value(0));
+  const [swiping, setSwiping] = useState(false);
+
+  const slideBack = () =>
+    Animated.timing(offset, {
+      toValue: 0,
+      duration: 150,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start(() => setSwiping(false));
+
+  const { panHandlers } = PanResponder.create({
+    onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
+      dx < -START_DISTANCE && Math.abs(dx) > 2 * Math.abs(dy),
+    onPanResponderTerminationRequest: () => false,
+    onPanResponderGrant: () => setSwiping(true),
+    onPanResponderMove: (_, { dx }) => offset.setValue(Math.min(dx, 0)),
+    onPanResponderTerminate: slideBack,
+    onPanResponderRelease: (_, { dx }) => {
+      if (dx < -TRIGGER_DISTANCE) {
+        // The list reuses this row for another record, which must not be seen sliding back.
+        offset.setValue(0);
+        onDelete();
+      }
+      slideBack();
+    },
+  });
 
   return (
-    <ReanimatedSwipeable
-      ref={swipeable}
-      rightThreshold={TRIGGER_DISTANCE}
-      renderRightActions={() => (
-        <View style={[styles.behind, swiping && { backgroundColor: danger }]}>
-          {swiping && <Icon name="trash-can-outline" color={page} />}
+    <View {...panHandlers} style={layout.dragsSideways}>
+      {swiping && (
+        <View style={[styles.behind, { backgroundColor: danger }]}>
+          <Icon name="trash-can-outline" color={page} />
         </View>
       )}
-      childrenContainerStyle={{ backgroundColor: card }}
-      onSwipeableOpenStartDrag={() => setSwipedKey(itemKey)}
-      onSwipeableWillOpen={() => void onDelete().then(() => setSwipedKey(null))}
-      onSwipeableClose={() => setSwipedKey(null)}
-    >
-      {children}
+      <Animated.View style={{ backgroundColor: card, transform: [{ translateX: offset }] }}>
+        {children}
+      </Animated.View>
       {/* A browser ends a drag with a click, which the row must not take for a tap. */}
       {swiping && <View style={StyleSheet.absoluteFill} />}
-    </ReanimatedSwipeable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  behind: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', paddingRight: 24 },
+  behind: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 24,
+  },
 });

@@ -1,10 +1,11 @@
 import { StyleSheet, type TextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
+import { themedStyles } from '@/lib/theme/themedStyles';
 import { TYPOGRAPHY } from '@/lib/theme/tokens';
-import { usePalette } from '@/lib/theme/usePalette';
 
-export type TextColor = 'text' | 'muted' | 'money' | 'danger' | 'accent' | 'onControl' | 'page';
+const COLORS = ['text', 'muted', 'money', 'danger', 'accent', 'onControl', 'page'] as const;
+export type TextColor = (typeof COLORS)[number];
 
 type Props = TextProps & {
   variant?: keyof typeof TYPOGRAPHY;
@@ -21,14 +22,14 @@ export function Text({
   children,
   ...rest
 }: Props) {
-  const palette = usePalette();
+  const colors = useColors();
   return (
     <PaperText
       variant={variant}
       maxFontSizeMultiplier={2}
       lineBreakStrategyIOS="standard"
       {...rest}
-      style={[{ color: palette[color] }, centered && styles.centered, style]}
+      style={[colors[color], centered && styles.centered, style]}
     >
       {children}
     </PaperText>
@@ -36,3 +37,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+
+const useColors = themedStyles((palette) =>
+  Object.fromEntries(COLORS.map((color) => [color, { color: palette[color] }])),
+);

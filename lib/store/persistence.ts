@@ -1,6 +1,8 @@
 import type { Store, UnknownAction } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type PersistConfig, type Persistor } from 'redux-persist';
 
+import type { Services } from '@/lib/platform/services';
+
 import { persistedReducer, persistedStateRestored } from './persistedReducer';
 import { createQueue } from './queue';
 import type { PersistedState } from './storage/format';
@@ -9,7 +11,11 @@ import type { StorageEngine } from './storage/storageEngine';
 export type Persistence = ReturnType<typeof createPersistence>;
 
 /** Joins redux-persist to the storage engine, and brings back the errors that redux-persist swallows. */
-export function createPersistence(storageEngine: StorageEngine) {
+export function createPersistence(
+  storageEngine: StorageEngine,
+  withLock: Services['withStorageLock'],
+) {
+  const queue = createQueue();
   let store: Store;
   let persistor: Persistor;
   let failure: { error: unknown } | null = null;
@@ -59,7 +65,7 @@ export function createPersistence(storageEngine: StorageEngine) {
       throwFailure();
     },
 
-    /** Changes run one at a time, so a failed one can be taken back without touching another. */
-    enqueue: createQueue(),
+    /** Changes run one at a time, across tabs too, so a failed one is rolled back without touching another. */
+    enqueue: <Result>(job: () => Promise<Result>) => queue(() => withLock(job)),
   };
 }

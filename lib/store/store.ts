@@ -14,8 +14,8 @@ import type { ThunkExtra } from './types';
 
 /** Builds the store and starts loading. `opened` resolves when it is ready or in recovery. */
 export function createAppStore(services: Services, migrations?: Migration[]) {
-  const storageEngine = createStorageEngine(services.storage, services, migrations);
-  const persistence = createPersistence(storageEngine);
+  const storageEngine = createStorageEngine(services.storage, services.newId, migrations);
+  const persistence = createPersistence(storageEngine, services.withStorageLock);
   let billing: Billing | null | undefined;
 
   const extraArgument: ThunkExtra = {

@@ -2,7 +2,6 @@ import type { RepairOptions } from '@/lib/domain/backup/repair';
 import type { Skip } from '@/lib/domain/model';
 import { initialDeviceState, initialUserData } from '@/lib/domain/userData';
 import type { KeyValueStore } from '@/lib/platform/keyValueStore';
-import type { Services } from '@/lib/platform/services';
 
 import { createQueue } from '../queue';
 import { createTimeSlice } from '../timeSlice';
@@ -45,7 +44,7 @@ export type StorageEngine = ReturnType<typeof createStorageEngine>;
  */
 export function createStorageEngine(
   storage: KeyValueStore,
-  { newId, withStorageLock }: Pick<Services, 'newId' | 'withStorageLock'>,
+  newId: () => string,
   migrations = MIGRATIONS,
 ) {
   const version = migrations.length + 1;
@@ -54,7 +53,6 @@ export function createStorageEngine(
   let hasSeenData = false;
   let hasFailedToRead = false;
   const enqueue = createQueue();
-  const exclusively = <Result>(job: () => Promise<Result>) => enqueue(() => withStorageLock(job));
 
   async function readRows() {
     try {
@@ -178,11 +176,11 @@ export function createStorageEngine(
   }
 
   return {
-    load: () => exclusively(load),
-    save: (persisted: PersistedState) => exclusively(() => save(persisted)),
+    load: () => enqueue(load),
+    save: (persisted: PersistedState) => enqueue(() => save(persisted)),
     /** Replaces whatever is stored, readable or not. Only for a user who has confirmed it. */
     overwrite: (persisted: PersistedState, intactPages: PageIndex = {}) =>
-      exclusively(() => overwrite(persisted, intactPages)),
-    recover: (options: RepairOptions) => exclusively(() => recover(storage, migrations, options)),
+      enqueue(() => overwrite(persisted, intactPages)),
+    recover: (options: RepairOptions) => enqueue(() => recover(storage, migrations, options)),
   };
 }
