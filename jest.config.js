@@ -7,6 +7,7 @@ const UNTRANSPILED = [
   'expo',
   '@expo',
   'standard-navigation',
+  '@shopify/flash-list',
   'immer',
   'react-redux',
   '@reduxjs',

@@ -185,7 +185,7 @@ test('12. offline', async ({ app, page, context }) => {
   await app.shows({ 'share-card': /¥4,800/ });
   const picture = PNG.sync.read(readFileSync(await app.download('share-send')));
   const pixels = new Uint32Array(Uint8Array.from(picture.data).buffer);
-  expect(picture.width).toBeGreaterThan(300);
+  expect([picture.width, picture.height]).toEqual([1080, 1080]);
   expect(new Set(pixels).size).toBeGreaterThan(100);
   expect(pixels.filter((pixel) => pixel === 0xffffffff).length).toBeGreaterThan(500);
 

@@ -87,6 +87,25 @@ test('a merge is previewed, undone and redone', async ({ app, page }) => {
   await app.shows({ 'category-row-cafe': [], 'category-row-snacks': /4 records/ });
 });
 
+test('a move and its Undo each survive a reload', async ({ app, page }) => {
+  await app.open('/category/cafe', { skips });
+  const move = async () => {
+    await app.tap('category-select', 'category-select-all', 'category-row', 'category-move');
+    await app.tap('replace-with-snacks');
+    await app.shows({ 'merge-preview': '2 records, ¥960 move to Snacks' });
+    await app.tap('category-move-confirm');
+    await app.shows({ 'category-total': '¥520' });
+  };
+  await move();
+  await app.tap('toast-undo');
+  await app.shows({ toast: [] });
+  await page.reload();
+  await app.shows({ 'category-total': '¥1,480' });
+  await move();
+  await app.go('/category/snacks');
+  await app.shows({ 'category-total': '¥1,160', 'category-count': '3' });
+});
+
 test('nothing is left pointing at a deleted category', async ({ app }) => {
   await app.open('/history', { skips });
   await app.tap(
@@ -103,7 +122,7 @@ test('nothing is left pointing at a deleted category', async ({ app }) => {
   await app.shows({ 'history-total': '¥1,680', 'history-clear': [] });
 });
 
-test('insight ranks a period, steps back, and leads to a category', async ({ app }) => {
+test('Breakdown ranks a period, steps back, and leads to a category', async ({ app }) => {
   await app.open('/', { skips });
   await app.tap('insight-open');
   await app.shows({ 'insight-total': '¥720', 'share-percent': ['72%', '28%'] });

@@ -53,6 +53,47 @@ test('a long history scrolls to its end with few rows mounted', async ({ app, pa
   expect(await app.all('history-row').count()).toBeLessThan(60);
 });
 
+test('a scrolled History comes to rest, in view or hidden, and a link shows its top', async ({
+  app,
+  page,
+}) => {
+  const changesInList = (act) =>
+    page
+      .getByTestId('history-list')
+      .evaluateHandle((list) => {
+        const seen = { changes: 0 };
+        new MutationObserver((records) => (seen.changes += records.length)).observe(list, {
+          childList: true,
+          subtree: true,
+          characterData: true,
+        });
+        return seen;
+      })
+      .then(async (seen) => {
+        await act();
+        await page.waitForTimeout(1000);
+        return seen.evaluate(({ changes }) => changes);
+      });
+
+  await app.open('/', { entitlement: PRO, skips: history(300, { days: 100 }) });
+  await app.tap('tab-history');
+  await app.one('history-row').hover();
+  await page.mouse.wheel(0, 4000);
+  await expect(page.getByTestId('history-list').getByText('Today')).not.toBeInViewport();
+  await expect.poll(() => changesInList(() => {})).toBe(0);
+
+  await app.tap('tab-home');
+  await page.waitForTimeout(500);
+  expect(await changesInList(() => app.record(7))).toBe(0);
+  expect(await page.getByTestId('history-row').count()).toBeLessThan(60);
+
+  await page
+    .getByRole('button', { name: /View all/ })
+    .last()
+    .click();
+  await expect(app.all('history-row').filter({ hasText: /¥7$/ })).toBeInViewport();
+});
+
 test('a goal is set, filled by default, edited, archived and restored', async ({ app, page }) => {
   await app.open('/goals');
   await page.getByText('Set a goal').click();
@@ -80,7 +121,7 @@ test('a card never shows a note, and hides every yen figure', async ({ app }) =>
   await app.open('/history', { skips });
   await app.tap('history-row', 'record-share');
   await app.shows({
-    'share-card': /Café¥400January 2027: ¥700.*1-day streakExpense Saving Tracker/,
+    'share-card': /Café¥400January 2027: ¥700Expense Saving Tracker/,
   });
   await expect(app.one('share-card')).not.toContainText('Private');
   await app.tap('share-hide-total');

@@ -53,6 +53,11 @@ test('the week start changes This week', async ({ app }) => {
 test.describe('the release build', () => {
   test.use({ build: 'dist' });
 
+  test('comes with the privacy policy, in both languages', async ({ app, page }) => {
+    await app.go('/privacy.html');
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText([/Privacy/, /プライバシー/]);
+  });
+
   test('has no way to the test store, and records from static files', async ({ app, page }) => {
     await app.open('/paywall');
     await app.shows({

@@ -12,7 +12,7 @@ type Status = {
   running: Step | null;
   /** `step` is what Retry runs. */
   failure?: { step: Step; reason: 'offline' | 'notStored' | Step };
-  notice?: 'nothing';
+  notice?: 'nothing' | 'unfinished';
 };
 
 function statusAfter(step: Step, outcome: string): Status {
@@ -21,6 +21,7 @@ function statusAfter(step: Step, outcome: string): Status {
   if (outcome === 'notStored')
     return { running: null, failure: { step: 'restore', reason: outcome } };
   if (outcome === 'error') return { running: null, failure: { step, reason: step } };
+  if (outcome === 'cancelled' && step === 'restore') return { running: null, notice: 'unfinished' };
   return { running: null, notice: outcome === 'nothing' ? outcome : undefined };
 }
 

@@ -12,11 +12,11 @@ android {
             keyPassword System.getenv('ANDROID_KEY_PASSWORD')
         }
     }
-    buildTypes.release.signingConfig signingConfigs.upload
+    buildTypes.release.signingConfig = signingConfigs.upload
 }
 `;
 
-const DEBUG_KEY_IN_RELEASE = /(\brelease \{[^}]*?)\n\s*signingConfig signingConfigs\.debug/;
+const DEBUG_KEY_IN_RELEASE = /(\brelease \{[^}]*?)\n\s*signingConfig =? ?signingConfigs\.debug/;
 
 module.exports = (config) =>
   withAppBuildGradle(config, (mod) => {

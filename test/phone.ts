@@ -1,12 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useLocales } from 'expo-localization';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { fakeStorage } from './fakeStorage';
 import { storedRows, TODAY } from './samples';
+import { launch } from './storeKit';
 
 export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Home draws in stages, a frame or two apart. */
+export async function settle() {
+  for (let stage = 0; stage < 9; stage++) await wait(40);
+}
 
 /** Opens the real routes under the running phone preset, on that phone's fake storage. */
 export async function openApp(
@@ -22,8 +29,7 @@ export async function openApp(
   useLocales.mockReturnValue([{ languageCode: language }]);
   jest.useFakeTimers({ now: new Date(now) });
   renderRouter('./app', { initialUrl: path });
-  await wait();
-  await wait();
+  await settle();
   return storage;
 }
 
@@ -32,7 +38,10 @@ export const one = (id) => screen.getAllByTestId(id)[0];
 
 export async function tap(...ids) {
   for (const id of ids) {
-    fireEvent.press(one(id));
+    // A sheet's backdrop is hidden from screen readers, but not from a finger.
+    fireEvent.press(
+      id === 'sheet-backdrop' ? screen.getByTestId(id, { includeHiddenElements: true }) : one(id),
+    );
     await wait();
   }
 }
@@ -49,4 +58,39 @@ export async function resumeAt(now) {
     ),
   );
   await wait();
+}
+
+/** Taps one spot in quick succession, with each of these controls under the finger in turn. */
+export async function tapAt(pageX, pageY, ...ids) {
+  for (const id of ids) {
+    fireEvent.press(one(id), { timeStamp: Date.now(), nativeEvent: { pageX, pageY } });
+    await wait(150);
+  }
+}
+
+export async function type(id, text) {
+  fireEvent.changeText(one(id), text);
+  await wait(100);
+}
+
+/** Picks a day in the system's calendar, and resolves to what that calendar was given. */
+export async function pickDay(id, day) {
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+  await tap(id);
+  const calendar =
+    Platform.OS === 'android'
+      ? open.mock.calls.at(-1)[0]
+      : screen.UNSAFE_getByProps({ display: 'inline' }).props;
+  act(() => calendar.onValueChange({}, new Date(`${day}T23:30:00`)));
+  await wait();
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Done'));
+  await wait();
+  return calendar;
+}
+
+export const storedHead = (rows) => JSON.parse(rows.get('savings:head'));
+
+export async function storedSkips(rows) {
+  const [app] = await Promise.all([launch({ storage: fakeStorage('android', rows) }), wait(0)]);
+  return app.skips();
 }

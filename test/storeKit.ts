@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import { allSkips } from '@/lib/domain/ledger';
+import { getI18n } from '@/lib/i18n/i18n';
+import { importErrorText } from '@/lib/i18n/importErrorText';
 import { testBilling } from '@/lib/platform/billing/testBilling';
 import { localDiagnostics } from '@/lib/platform/diagnostics';
 import { withStorageLock } from '@/lib/platform/storageLock';
 import { createAppStore } from '@/lib/store/store';
+import { pickBackup } from '@/lib/store/thunks/backup';
+import { saveGoal } from '@/lib/store/thunks/goals';
+import { importBackup } from '@/lib/store/thunks/replaceData';
 import { recordSkip } from '@/lib/store/thunks/skips';
 import { undo } from '@/lib/store/thunks/undo';
 
@@ -65,8 +70,17 @@ export async function launch({
     undo: (kind) =>
       store.dispatch(undo(app.toasts().findLast(({ notice }) => notice.kind === kind).id)),
     pick: (content) => {
-      const bytes = Uint8Array.from(Buffer.from(content));
+      const bytes = new Uint8Array(Buffer.from(content));
       world.picked = { size: bytes.length, read: async () => bytes };
+    },
+    saveGoal: (fields, id) => store.dispatch(saveGoal(fields, { id })),
+    /** Resolves to the refusal in English, or to null if the file was imported. */
+    async importFile(content) {
+      app.pick(content);
+      const { backup, importError } = await store.dispatch(pickBackup());
+      return importError
+        ? importErrorText(getI18n('en').t, importError)
+        : store.dispatch(importBackup(backup.userData));
     },
     relaunch: (options = {}) =>
       launch({

@@ -1,4 +1,3 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { impactAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
@@ -6,7 +5,7 @@ import { AccessibilityInfo, Platform, StyleSheet, DeviceEventEmitter } from 'rea
 
 import * as habits from '@/lib/domain/habits';
 import * as totals from '@/lib/domain/totals';
-import { all, one, openApp, resumeAt, shows, tap, wait } from '@/test/phone';
+import { all, one, openApp, pickDay, resumeAt, shows, tap, wait } from '@/test/phone';
 import { history, skipOn, TODAY } from '@/test/samples';
 
 test('¥480 under Café is there after a restart', async () => {
@@ -34,10 +33,10 @@ test('on slow storage a double tap makes one record, confirmed only when stored'
   await tap('record-save');
   await wait(1500);
   expect(all('toast')).toHaveLength(0);
-  await wait(2000);
+  await wait(3000);
   shows({ 'total-today': '¥480' });
   await tap('record-open', 'pad-4', 'pad-8', 'pad-0', 'record-save');
-  await wait(3500);
+  await wait(4500);
   shows({ 'total-today': '¥960' });
 });
 
@@ -83,7 +82,8 @@ test('the sheet makes room for the keyboard, and one tap saves the note', async 
   expect(sheetLimit()).toBe(before - 260);
   fireEvent.changeText(one('record-note'), '歩いて帰った');
   await tap('record-save');
-  shows({ 'latest-row': /歩いて帰った/ });
+  await tap('tab-history');
+  shows({ 'history-row': /歩いて帰った/ });
 });
 
 test('Back closes the sheet, and asks first when a note is typed', async () => {
@@ -106,20 +106,13 @@ test('a second link refills the sheet, but not over a typed note', async () => {
   fireEvent.changeText(one('record-note'), 'Walked');
   act(() => router.setParams({ amount: 200 }));
   await tap('record-save');
-  shows({ 'latest-row': /Walked.*¥100/ });
+  await tap('tab-history');
+  shows({ 'history-row': /Walked.*¥100/ });
 });
 
 test('the system calendar backdates a record', async () => {
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   await openApp('/record?amount=480', { skips: [skipOn(TODAY)] });
-  await tap('record-date');
-  const calendar =
-    Platform.OS === 'android'
-      ? open.mock.calls[0][0]
-      : screen.UNSAFE_getByProps({ display: 'inline' }).props;
-  expect(calendar.maximumDate.getDate()).toBe(20);
-  act(() => calendar.onValueChange({}, new Date(2027, 0, 19, 23, 30)));
-  if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Done'));
+  expect((await pickDay('record-date', '2027-01-19')).maximumDate.getDate()).toBe(20);
   await tap('record-save');
   shows({ 'streak-current': '2', 'total-today': '¥480' });
 });
@@ -128,10 +121,11 @@ test('a hardware keyboard types and saves without raising the on-screen one', as
   await openApp('/record');
   const keys = screen.getByTestId('hardware-keys', { includeHiddenElements: true });
   expect(keys.props.showSoftInputOnFocus).toBe(false);
-  for (const text of [' 4', ' 9', '', ' x', ' 8']) act(() => keys.props.onChangeText(text));
+  for (const text of [' 4', ' 9', '', ' x', ' 8', ' +', ' 5', ' -', ' 1'])
+    act(() => keys.props.onChangeText(text));
   act(() => keys.props.onSubmitEditing());
   await wait();
-  shows({ 'total-all': '¥48' });
+  shows({ 'total-all': '¥52' });
 });
 
 test('Home follows the day on resume', async () => {

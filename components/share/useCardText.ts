@@ -73,15 +73,15 @@ export function useCardText(
 
   const award = badgeAwards.find(({ badgeKey }) => badgeKey === badge);
   if (award) {
-    const { kind, threshold } = badgeRule(award.badgeKey);
+    const { kind } = badgeRule(award.badgeKey);
     const reached = kind === 'goals' ? firstAchieved(goals) : undefined;
     if (reached) return goalCard(reached);
     return {
       ...BADGE_STYLES[kind],
       caption: t('share.badge'),
       headline:
-        kind === 'total'
-          ? t('badges.totalTitle', { amount: yen(threshold) })
+        kind === 'total' && hidesAmounts
+          ? t('badges.totalTitle', { amount: HIDDEN_YEN })
           : badgeText(t, award.badgeKey).title,
       total: t('share.allTime', { total: yen(summariseAll(ledger).yen) }),
     };

@@ -29,6 +29,14 @@ const KEYBOARD_EVENTS = ['keyboardWillShow', 'keyboardDidShow', 'keyboardDidChan
 const QUICK_SPRING = { mass: 1, stiffness: 3600, damping: 84, overshootClamping: true };
 const DRAG_HEIGHT = 56;
 
+function stopBubbling(event: GestureResponderEvent) {
+  event.stopPropagation();
+  return false;
+}
+const KEEP_FROM_SHEET = Platform.select({
+  web: { onStartShouldSetResponder: stopBubbling, onMoveShouldSetResponder: stopBubbling },
+});
+
 /**
  * The library makes the whole sheet a pan that starts at five points, which would cancel a tap that
  * slides. This confines it to the top: by the gesture's hit area on phones, by bubbling in a browser.
@@ -40,17 +48,7 @@ function DragsFromTop(props: ViewProps) {
     [ref],
   );
 
-  function keepFromSheet(event: GestureResponderEvent) {
-    event.stopPropagation();
-    return false;
-  }
-  return (
-    <View
-      {...props}
-      onStartShouldSetResponder={keepFromSheet}
-      onMoveShouldSetResponder={keepFromSheet}
-    />
-  );
+  return <View {...props} {...KEEP_FROM_SHEET} />;
 }
 
 /** A bottom sheet that fills a transparent route, and is open for as long as that route is. */

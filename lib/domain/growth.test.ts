@@ -9,7 +9,6 @@ import {
   monthlyToReach,
   monthsToReach,
   createPlan,
-  pointAt,
 } from './growth';
 
 const yen = fc.integer({ min: 1, max: 9_999_999 });
@@ -20,7 +19,9 @@ const total = (amount, often, rate, term) =>
   futureValue(createPlan(amount, often, rate / 100), term * 12);
 
 test.each(cases)('¥$amountYen $frequency at $ratePercent% for $years years', (row) => {
-  expect(pointAt(createPlan(row.amountYen, row.frequency, row.ratePercent), row.years)).toEqual({
+  expect(
+    growthCurve(createPlan(row.amountYen, row.frequency, row.ratePercent), row.years).at(-1),
+  ).toEqual({
     year: row.years,
     paidYen: row.withoutGrowth,
     totalYen: row.withGrowth,
@@ -93,8 +94,22 @@ test('a solved monthly amount reaches the target, and one yen less does not', ()
 });
 
 test('finds the first month that reaches a target, up to 50 years', () => {
-  expect(monthsToReach(69_871, createPlan(500, 'monthly', 3))).toBe(120);
-  expect(monthsToReach(69_872, createPlan(500, 'monthly', 3))).toBe(121);
-  expect(monthsToReach(600, createPlan(1, 'monthly', 0))).toBe(600);
-  expect(monthsToReach(601, createPlan(1, 'monthly', 0))).toBeNull();
+  expect(monthsToReach(69_871, 500, 3)).toBe(120);
+  expect(monthsToReach(69_872, 500, 3)).toBe(121);
+  expect(monthsToReach(600, 1, 0)).toBe(600);
+  expect(monthsToReach(601, 1, 0)).toBeNull();
+});
+
+test('every point of a curve is the exact result, an exact half included', () => {
+  const expectExact = (plan, term) =>
+    expect(growthCurve(plan, term).map(({ totalYen }) => totalYen)).toEqual(
+      Array.from({ length: term + 1 }, (_, year) => futureValue(plan, year * 12)),
+    );
+  fc.assert(
+    fc.property(yen, frequency, hundredths, years, (amount, often, rate, term) =>
+      expectExact(createPlan(amount, often, rate / 100), term),
+    ),
+  );
+  // At a sixth a month this comes to 7^12 / 2, which the curve's two bounds round differently.
+  expectExact({ startYen: 6 ** 12 / 2, yearlyYen: 0, ratePercent: 200 }, 1);
 });

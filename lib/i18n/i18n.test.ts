@@ -6,7 +6,7 @@ import { seedCategories } from '@/lib/domain/categories';
 import { formatDate } from './dates';
 import { pickLanguage, getI18n } from './i18n';
 import { getStrings } from './strings';
-import { compactYen, myriadReading } from './yenText';
+import { compactYen, myriadReading, roughYen } from './yenText';
 
 const flat = (strings, path = '') =>
   Object.entries(strings).flatMap(([key, value]) =>
@@ -67,7 +67,12 @@ test('large amounts have a Japanese reading and a short form', () => {
     compactYen(1500, 'ja'),
     compactYen(15_000, 'ja'),
     compactYen(6e13, 'en'),
-  ]).toEqual(['¥1.5k', '¥1,500', '¥1.5万', '¥60T']);
+  ]).toEqual(['¥1.5k', '1,500円', '1.5万円', '¥60T']);
+  expect([roughYen(1_020_112, 'ja'), roughYen(1_020_112, 'en'), roughYen(69_871, 'ja')]).toEqual([
+    '100万円',
+    '¥1,000,000',
+    '7万円',
+  ]);
 });
 
 test('there are exactly 65 icons, each bundled and labelled', () => {

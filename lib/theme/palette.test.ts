@@ -3,7 +3,7 @@ import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
 import { COLOR_KEYS, TONES } from '@/lib/domain/appearance';
 
-import { cardGradient, categoryColor, createPalette } from './palette';
+import { cardGradient, categoryColor, createPalette, distinctShades } from './palette';
 import { createPaperTheme } from './paperTheme';
 
 const contrast = (a, b) => Color(a).contrast(Color(b));
@@ -15,7 +15,8 @@ const TEXT_ON_GROUNDS = {
   danger: ['page', 'card'],
   money: ['page', 'card'],
   onControl: ['control'],
-  page: ['text', 'danger'],
+  page: ['danger'],
+  card: ['text', 'money'],
 };
 
 describe.each([false, true])('dark: %s', (dark) => {
@@ -42,6 +43,28 @@ describe.each([false, true])('dark: %s', (dark) => {
     expect(contrast(categoryColor(color, dark), themes[0].palette.card)).toBeGreaterThanOrEqual(3);
     for (const stop of cardGradient(color))
       expect(contrast(stop, '#FFF')).toBeGreaterThanOrEqual(4.5);
+  });
+
+  test('in every theme cards stand out from the page, and no slate button looks disabled', () => {
+    expect(
+      themes.filter(
+        ({ palette }) =>
+          Color(palette.card).luminosity() <= Color(palette.page).luminosity() ||
+          contrast(palette.card, palette.page) < 1.07,
+      ),
+    ).toEqual([]);
+    expect(
+      themes.filter(
+        ({ color, palette }) => color === 'slate' && contrast(palette.control, palette.page) < 3,
+      ),
+    ).toEqual([]);
+  });
+
+  test('categories of one colour get different shades', () => {
+    const shades = distinctShades(Array(3).fill(categoryColor('green', dark)), dark);
+    expect(
+      Math.min(...shades.map((shade, index) => contrast(shade, shades[(index + 1) % 3]))),
+    ).toBeGreaterThan(1.2);
   });
 
   test('every Material role is mapped', () => {

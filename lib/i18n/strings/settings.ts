@@ -90,6 +90,7 @@ export const pro = defineStrings(
     buyFor: 'Buy for {{price}}',
     restore: 'Restore',
     pending: 'Pending approval',
+    unfinished: "Restore didn't finish, so nothing has changed.",
     nothing: 'No Pro purchase was found for this store account.',
     failures: {
       offline: "You're offline. Connect to reach the store, then try again.",
@@ -117,6 +118,7 @@ export const pro = defineStrings(
     buyFor: '{{price}}で購入する',
     restore: '購入を復元',
     pending: '承認待ちです',
+    unfinished: '復元は途中で止まりました。何も変わっていません。',
     nothing: 'このストアアカウントでは、Proの購入が見つかりませんでした。',
     failures: {
       offline: 'オフラインです。ネットにつないでから、もう一度試してみてください。',

@@ -82,14 +82,12 @@ export const storeBilling: Billing | null = {
   purchase,
   async restore() {
     await connect();
-    try {
-      await iap.restorePurchases();
-    } catch (error) {
-      if (Object(error).code !== iap.ErrorCode.UserCancelled) throw error;
-      // The sign-in was cancelled, but the device may know of the purchase without it.
-      return (await ownership('restore')) ?? 'cancelled';
-    }
-    return ownership('restore');
+    // This fails when its sign-in is cancelled. The device may know of the purchase without it.
+    const isSynced = await iap.restorePurchases().then(
+      () => true,
+      () => false,
+    );
+    return (await ownership('restore')) ?? (isSynced ? null : 'cancelled');
   },
   onPurchased(listener) {
     // Subscribing throws where the native module is absent.

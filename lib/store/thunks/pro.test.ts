@@ -3,12 +3,12 @@ import { launch } from '@/test/storeKit';
 
 import { selectIsPro } from '../selectors';
 
-import { billingKind, buyPro, checkEntitlement, restorePro } from './pro';
+import { buyPro, checkEntitlement, fetchProduct, restorePro } from './pro';
 import { changeSettings } from './settings';
 
 async function withStore(data) {
   const app = await launch({ data });
-  app.dispatch(billingKind());
+  await app.dispatch(fetchProduct());
   return { app, store: app.world.billing };
 }
 

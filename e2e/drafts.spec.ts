@@ -1,0 +1,45 @@
+import { PRO } from '@/test/samples';
+
+import { expect, test } from './app';
+
+test('a date that is refused blocks Save', async ({ app, page }) => {
+  await app.open('/record?amount=480');
+  for (const year of ['0027', '1927', '2072']) {
+    await app.one('record-date').focus();
+    await page.keyboard.type(`0110${year}`);
+    await expect(app.one('record-error')).toBeVisible();
+    await expect(app.one('record-save')).toBeDisabled();
+    await app.one('record-date').blur();
+  }
+  await app.one('record-date').fill('2027-01-10');
+  await app.save();
+  await app.shows({ 'latest-row': /Jan 10/ });
+});
+
+test('Escape that cancels an input method’s conversion does not leave the form', async ({
+  app,
+}) => {
+  await app.open('/record?amount=480');
+  await app.tap('record-note-open');
+  for (const type of ['keydown', 'keyup'])
+    await app
+      .one('record-note')
+      .dispatchEvent(type, { key: 'Escape', isComposing: true, bubbles: true });
+  await app.one('record-note').fill('Walked');
+  await app.shows({ dialog: [] });
+  await app.one('record-note').press('Escape');
+  await app.shows({ dialog: /Discard/ });
+});
+
+test('a refused Save brings its reason into view, past the icon picker', async ({ app, page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await app.open('/settings/category', { entitlement: PRO });
+  await app.tap('icon-open');
+  await app
+    .all(/^icon-(?!open)/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await expect(app.one('category-name')).not.toBeInViewport();
+  await app.tap('category-save');
+  await expect(app.one('category-error')).toBeInViewport({ ratio: 1 });
+});
