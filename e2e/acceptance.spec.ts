@@ -151,7 +151,7 @@ test('11. Pro purchase', async ({ app, page }) => {
   await expect(page.locator('body')).not.toHaveCSS('background-color', 'rgb(244, 246, 248)');
   await app.go('/settings/category?id=cafe');
   await app.tap('icon-open');
-  await expect(app.all(/^icon-(?!open)/)).toHaveCount(65);
+  await expect(app.all(/^icon-(?!open|.*container)/)).toHaveCount(65);
   await app.go('/history');
   await app.shows({ 'history-row': [/¥480/, /¥2,000/, /¥1,000/], 'history-locked': [] });
 

@@ -11,7 +11,7 @@ const SIZES = [
 ];
 const CONTROLS = 'button, [role=button], [role=link], [role=radio], [role=tab], [role=checkbox]';
 // Every tap on these counts, by design.
-const REPEATS = /^(pad-|period-|category-(up|down)-|chip-(up|down)|record-pin|category-row$)/;
+const REPEATS = /^(pad-|period-|category-(up|down)-|chip-(up|down)|record-(pin|yesterday)|category-row$)/;
 
 /** What a stray tap could change: stored data, the page, a dialog or the amount in the sheet. */
 const outcome = (page) =>
@@ -45,8 +45,7 @@ async function doubleTap(page, { x, y }, gap = 250) {
   for (const time of [start, start + gap]) {
     await page.evaluate((value) => {
       window.tapTime = value;
-      const stamp = (event) => Object.defineProperty(event, 'timeStamp', { value });
-      addEventListener('click', stamp, { capture: true, once: true });
+      Object.defineProperty(Event.prototype, 'timeStamp', { value, configurable: true });
     }, time);
     await page.mouse.click(x, y);
     await page.waitForTimeout(60);

@@ -36,7 +36,7 @@ test('a refused Save brings its reason into view, past the icon picker', async (
   await app.open('/settings/category', { entitlement: PRO });
   await app.tap('icon-open');
   await app
-    .all(/^icon-(?!open)/)
+    .all(/^icon-(?!open|.*container)/)
     .last()
     .scrollIntoViewIfNeeded();
   await expect(app.one('category-name')).not.toBeInViewport();

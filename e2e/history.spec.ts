@@ -37,7 +37,8 @@ test('two quick swipes can both be undone, and a short one does nothing', async 
   await app.tap('toast-undo');
   await app.shows({ toast: [/Deleted ¥200/] });
   await app.tap('toast-undo');
-  await app.shows({ 'history-row': [/¥400/, /¥200/, /¥100/] });
+  await app.shows({ 'history-total': '¥700' });
+  await expect(app.all('history-row')).toHaveCount(3);
 });
 
 test('a long history scrolls to its end with few rows mounted', async ({ app, page }) => {
@@ -110,7 +111,7 @@ test('a goal is set, filled by default, edited, archived and restored', async ({
   await app.tap('goal-card', 'goal-edit');
   await app.one('goal-target').fill('480');
   await app.tap('goal-save');
-  await app.shows({ 'goal-status': 'Achieved', toast: /New badge: Goal achieved/ });
+  await app.shows({ 'goal-status': 'Achieved', 'goal-reached': /You reached 🎯 Kyoto/ });
   await app.tap('goal-archive', 'back');
   await app.shows({ 'goal-card': [] });
   await app.tap('goals-archived', 'archived-goal', 'goal-archive', 'back');

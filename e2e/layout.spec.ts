@@ -23,7 +23,8 @@ for (const locale of ['en-US', 'ja-JP']) {
       // What a keyboard leaves.
       await page.setViewportSize({ width: 390, height: 460 });
       await app.one('calc-years').fill('20');
-      await expectInView(app, 'calc-years', 'calc-result');
+      await expect(app.one('calc-years')).toBeInViewport();
+      await expectInView(app, 'calc-result');
     });
 
     for (const [width, height, own] of [

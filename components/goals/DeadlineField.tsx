@@ -34,7 +34,7 @@ export function DeadlineField({ deadline, isRefused, onChange }: Props) {
           testID="goal-deadline"
           label={`${t('goals.deadline')}: ${shown}`}
           doneLabel={t('common.done')}
-          day={deadline ?? today}
+          day={isRefused ? null : deadline}
           range={{ from: today, to: ALL_DAYS.to }}
           onPick={(day) =>
             onChange(

@@ -48,7 +48,7 @@ export function DayChoice({ selectedDay, isDayRefused, storedAt, onChange }: Day
         testID="record-date"
         label={t('record.date', { day: label })}
         doneLabel={t('common.done')}
-        day={day}
+        day={isDayRefused ? null : day}
         range={{ from: EARLIEST_OFFERED, to: today }}
         onPick={(picked) =>
           onChange(picked ? { day: picked, isDayRefused: false } : { isDayRefused: true })

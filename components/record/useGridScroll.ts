@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import {
   ScrollView,
   type LayoutChangeEvent,
@@ -22,16 +22,14 @@ export function useGridScroll(selectedId: string) {
     setHasMore(viewport > 0 && offset + viewport < content - 8);
   }
 
-  function revealSelected() {
+  const reveal = useCallback((id: string) => {
     const { offset, viewport, tiles } = measured.current;
-    const tile = tiles.get(selectedId);
+    const tile = tiles.get(id);
     if (!tile || viewport === 0) return;
     const y = Math.min(Math.max(offset, tile.y + tile.height - viewport + 1), tile.y);
     if (y !== offset) scroller.current?.scrollTo({ y, animated: false });
-  }
-
-  const onSelected = useEffectEvent(revealSelected);
-  useEffect(() => onSelected(), [selectedId]);
+  }, []);
+  useEffect(() => reveal(selectedId), [reveal, selectedId]);
 
   const scrollProps: ScrollViewProps = {
     scrollEventThrottle: 32,
@@ -41,7 +39,7 @@ export function useGridScroll(selectedId: string) {
     },
     onLayout({ nativeEvent }) {
       measured.current.viewport = nativeEvent.layout.height;
-      revealSelected();
+      reveal(selectedId);
       checkForMore();
     },
     onContentSizeChange(_, height) {
@@ -52,7 +50,7 @@ export function useGridScroll(selectedId: string) {
 
   function onTileLayout(id: string, { nativeEvent }: LayoutChangeEvent) {
     measured.current.tiles.set(id, nativeEvent.layout);
-    if (id === selectedId) revealSelected();
+    if (id === selectedId) reveal(selectedId);
   }
 
   return { scroller, hasMore, scrollProps, onTileLayout };

@@ -11,7 +11,8 @@ import { launchZone } from './clock';
 import { useGuardedPress } from './useGuardedPress';
 
 export type DayPickerProps = {
-  day: Day;
+  /** Null while no day is chosen. */
+  day: Day | null;
   range: DayRange;
   label: string;
   doneLabel: string;
@@ -42,10 +43,10 @@ export function DayPicker({
 
   const open = useGuardedPress(() => {
     Keyboard.dismiss();
-    if (Platform.OS !== 'android') return setShownDay(day);
+    if (Platform.OS !== 'android') return setShownDay(day ?? range.from);
     DateTimePickerAndroid.open({
       ...shared,
-      value: noonOf(day),
+      value: noonOf(day ?? range.from),
       onValueChange: (_, date) => onPick(dayOfDate(date)),
     });
   });

@@ -33,10 +33,10 @@ export function DayPicker({ day, range, label, testID, onPick, children }: DayPi
         data-testid={testID}
         min={range.from}
         max={range.to}
-        value={typing ?? day}
+        value={typing ?? day ?? ''}
         style={cover}
         onClick={showPicker}
-        onFocus={() => setTyping(day)}
+        onFocus={() => setTyping(day ?? '')}
         onBlur={() => setTyping(null)}
         onChange={({ target: { value } }) => {
           setTyping(value);

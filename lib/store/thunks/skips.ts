@@ -74,24 +74,25 @@ type Source = { via?: 'sheet' | 'repeat'; heldId?: string };
 export const recordSkip =
   (draft: SkipDraft, { via = 'sheet', heldId }: Source = {}): WriteThunk =>
   async (dispatch) => {
-    const error = await dispatch(
-      commit((state, now, newId) => {
-        if (heldId && !selectHeldItem(state, heldId)) return 'gone';
-        const skip = validateSkip(
-          state,
-          draft,
-          { id: newId(), occurredAt: now.wallTime, createdAt: now.instant },
-          now,
-        );
-        if (typeof skip === 'string') return skip;
-        const favorites = applyPin(state, skip, draft.pinned, newId);
-        if (typeof favorites === 'string') return favorites;
-        return {
-          event: userDataActions.skipRecorded({ skip, favorites, heldId, now }),
-          notice: { kind: 'recorded', skip },
-        };
-      }),
-    );
+    const add = commit((state, now, newId) => {
+      if (heldId && !selectHeldItem(state, heldId)) return 'gone';
+      const skip = validateSkip(
+        state,
+        draft,
+        { id: newId(), occurredAt: now.wallTime, createdAt: now.instant },
+        now,
+      );
+      if (typeof skip === 'string') return skip;
+      const favorites = applyPin(state, skip, draft.pinned, newId);
+      if (typeof favorites === 'string') return favorites;
+      return {
+        event: userDataActions.skipRecorded({ skip, favorites, heldId, now }),
+        notice: { kind: 'recorded', skip },
+      };
+    });
+    let error = await dispatch(add);
+    // A new record overwrites nothing, so it can follow another tab's change without asking.
+    if (error === 'changedElsewhere') error = await dispatch(add);
     if (!error) dispatch(track('recorded', { via }));
     return error;
   };
