@@ -11,7 +11,8 @@ const SIZES = [
 ];
 const CONTROLS = 'button, [role=button], [role=link], [role=radio], [role=tab], [role=checkbox]';
 // Every tap on these counts, by design.
-const REPEATS = /^(pad-|period-|category-(up|down)-|chip-(up|down)|record-(pin|yesterday)|category-row$)/;
+const REPEATS =
+  /^(pad-|period-|category-(up|down)-|chip-(up|down)|record-(pin|yesterday)|category-row$)/;
 
 /** What a stray tap could change: stored data, the page, a dialog or the amount in the sheet. */
 const outcome = (page) =>

@@ -41,8 +41,8 @@ export const openChip = (chip: RepeatChip, as: 'like' | 'chip') =>
 export const openHeldItem = (params: { id?: string; amount?: number }) =>
   router.navigate({ pathname: '/later', params: escaped(params) });
 
-export const openCategory = (id: string) =>
-  router.navigate({ pathname: '/category/[id]', params: escaped({ id }) });
+export const openCategory = (id: string, month?: Month) =>
+  router.navigate({ pathname: '/category/[id]', params: escaped({ id, month }) });
 export const openCategoryForm = (id?: string) =>
   router.navigate({ pathname: '/settings/category', params: escaped({ id }) });
 export const openCategoryMonth = (category: string, month: Month) =>

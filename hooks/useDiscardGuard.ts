@@ -11,22 +11,22 @@ export type DiscardGuard = ReturnType<typeof useDiscardGuard>;
 /** Holds back every way out of a changed form until the user agrees to lose the changes. */
 export function useDiscardGuard(isDirty: boolean) {
   const navigation = useNavigation();
-  const [lockedCount, setHeldBack] = useState<NavigationAction | null>(null);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   const released = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
     if (released.current) navigation.dispatch(data.action);
-    else setHeldBack(data.action);
+    else setPendingAction(data.action);
   });
 
   useFocusEffect(useCallback(() => (isDirty ? holdBrowserBack(goBack) : undefined), [isDirty]));
 
   return {
-    asking: lockedCount !== null,
-    stay: () => setHeldBack(null),
+    asking: pendingAction !== null,
+    stay: () => setPendingAction(null),
     discard: () => {
       released.current = true;
-      if (lockedCount) navigation.dispatch(lockedCount);
+      if (pendingAction) navigation.dispatch(pendingAction);
     },
     /** Leaves without asking, once the changes are saved. */
     leave: () => {

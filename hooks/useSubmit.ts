@@ -8,11 +8,11 @@ import { toastShown } from '@/lib/store/toastsSlice';
 import { useAppDispatch } from './store';
 
 /** Runs one change at a time for a form, and holds the reason when it fails. */
-export function useSubmit() {
+export function useSubmit({ busyAfterMs = 0 } = {}) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [busy, setBusy] = useState(false);
-  const [error, setProblem] = useState<ErrorCode | null>(null);
+  const [error, setError] = useState<ErrorCode | null>(null);
   // State would arrive too late to stop the second of two quick taps.
   const running = useRef(false);
   const mounted = useRef(false);
@@ -28,8 +28,9 @@ export function useSubmit() {
   async function submit(change: WriteThunk, finish?: () => void) {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
+    const slow = setTimeout(() => setBusy(true), busyAfterMs);
     const failed = await dispatch(change);
+    clearTimeout(slow);
     if (!mounted.current) {
       // The form was closed while it waited, so a failure needs another place to show.
       if (failed) dispatch(toastShown({ notice: { kind: 'error', error: failed } }));
@@ -37,10 +38,10 @@ export function useSubmit() {
     else {
       running.current = false;
       setBusy(false);
-      setProblem(failed);
+      setError(failed);
     }
   }
 
   const message = error && t(`error.${error}`);
-  return { busy, error, message, submit, clearError: () => setProblem(null) };
+  return { busy, error, message, submit, clearError: () => setError(null) };
 }

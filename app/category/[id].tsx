@@ -1,7 +1,8 @@
 import { CategoryDetail } from '@/components/categories/CategoryDetail';
 import { useRouteParams } from '@/hooks/useRouteParams';
+import { isRecordMonth } from '@/lib/domain/days';
 
 export default function CategoryDetailRoute() {
-  const { id = '' } = useRouteParams<'id'>();
-  return <CategoryDetail key={id} id={id} />;
+  const { id = '', month = '' } = useRouteParams<'id' | 'month'>();
+  return <CategoryDetail key={id} id={id} month={isRecordMonth(month) ? month : undefined} />;
 }

@@ -16,13 +16,16 @@ import { selectPace, selectToday, selectTypicalSkip } from '@/lib/store/selector
 
 import { NumberField } from './NumberField';
 
-/** What is needed, counted in the user's typical skip. */
-function InSkips({ needed }: { needed: DailyRate }) {
+/** A rate that is needed, or a sum, counted in the user's typical skip. */
+function InSkips({ needed }: { needed: DailyRate | number }) {
   const { t } = useTranslation();
   const getCategoryDisplay = useCategoryDisplay();
   const typical = useAppSelector(selectTypicalSkip);
   if (!typical) return null;
-  const { period, count } = asSkips(needed, typical.yen);
+  const { period, count } =
+    typeof needed === 'number'
+      ? { period: 'all' as const, count: Math.ceil(needed / typical.yen) }
+      : asSkips(needed, typical.yen);
   return (
     <Text testID="target-skips" color="muted" centered>
       {t('calculator.inSkips', {
@@ -55,14 +58,10 @@ function ArrivalCard({ monthly, text }: { monthly: CalculatorInput; text: string
 }
 
 function GoalArrival({ goal, monthly }: { goal: Goal; monthly: CalculatorInput }) {
-  const { needed, arrivalText } = useGoalOutlook(goal, useSavingRate(monthly));
+  const { needed, leftYen, arrivalText } = useGoalOutlook(goal, useSavingRate(monthly));
   return (
     <>
-      {needed && (
-        <InSkips
-          needed={needed.per === 'daily' ? { yen: needed.yen, days: 1 } : monthlyRate(needed.yen)}
-        />
-      )}
+      {needed && <InSkips needed={needed.per === 'daily' ? leftYen : monthlyRate(needed.yen)} />}
       <ArrivalCard monthly={monthly} text={arrivalText} />
     </>
   );

@@ -96,3 +96,22 @@ test('a typed target is reached a whole number of months from today', async () =
     'target-skips': /Café skips a year, at ¥480/,
   });
 });
+
+test('a goal that takes no new records says what its date assumes, and a near deadline counts skips in all', async () => {
+  await openApp('/goal/trip', {
+    skips: COFFEES,
+    goals: [goalOf({ targetYen: 1000, deadline: '2027-01-22' })],
+  });
+  shows({ 'goal-outlook': /if every skip goes to this goal/ });
+  await tap('goal-outlook');
+  shows({ 'target-skips': 'That is about 3 Café skips in all, at ¥480 each.' });
+});
+
+test('editing an item that is due promises no day in the past', async () => {
+  const item = { id: 'a', amountYen: 900, categoryId: 'cafe', name: null, dueOn: '2027-01-18' };
+  await openApp('/later?id=a', { heldItems: [item] });
+  expect(screen.queryByText(/Jan 18/)).toBeNull();
+  await type('later-amount', '800');
+  await tap('later-save');
+  shows({ toast: /It is waiting on Home/ });
+});

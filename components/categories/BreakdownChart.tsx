@@ -6,8 +6,13 @@ import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/store';
 import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
-import { rankCategories, type BreakdownPeriod, type CategoryShare } from '@/lib/domain/breakdown';
-import type { DayRange } from '@/lib/domain/days';
+import {
+  formatShare,
+  rankCategories,
+  type BreakdownPeriod,
+  type CategoryShare,
+} from '@/lib/domain/breakdown';
+import type { DayRange, Month } from '@/lib/domain/days';
 import { formatYen } from '@/lib/domain/money';
 import { summariseRange, tallyIn } from '@/lib/domain/totals';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -20,6 +25,7 @@ import { CategoryRanking } from './CategoryRanking';
 type Props = {
   ranking: ReturnType<typeof rankCategories>;
   rangeName: string;
+  month?: Month;
   /** The same days of the period before, where there is one. */
   comparison: {
     range: DayRange;
@@ -29,7 +35,12 @@ type Props = {
 };
 
 /** The donut and its ranked rows. */
-export function BreakdownChart({ ranking: { yen, count, shares }, rangeName, comparison }: Props) {
+export function BreakdownChart({
+  ranking: { yen, count, shares },
+  rangeName,
+  month,
+  comparison,
+}: Props) {
   const { t } = useTranslation();
   const { dark } = usePalette();
   const getCategoryDisplay = useCategoryDisplay();
@@ -42,6 +53,7 @@ export function BreakdownChart({ ranking: { yen, count, shares }, rangeName, com
   );
   const selected = shares.find(({ categoryId }) => categoryId === selectedId);
   const before = comparison && summariseRange(ledger, comparison.range);
+  const isComparable = before !== null && before.count > 0;
 
   function describeChange({ categoryId, yen: now }: CategoryShare) {
     const change = now - tallyIn(before ?? undefined, { categoryId }).yen;
@@ -61,7 +73,7 @@ export function BreakdownChart({ ranking: { yen, count, shares }, rangeName, com
         onSelect={setSelectedId}
         caption={
           selected
-            ? `${nameOf(selected.categoryId)} · ${selected.percent}%`
+            ? `${nameOf(selected.categoryId)} · ${formatShare(selected.percent)}`
             : t('common.skips', { count })
         }
         figure={formatYen(selected?.yen ?? yen)}
@@ -70,7 +82,7 @@ export function BreakdownChart({ ranking: { yen, count, shares }, rangeName, com
           total: formatYen(yen),
           shares: shares
             .slice(0, 5)
-            .map(({ categoryId, percent }) => `${nameOf(categoryId)} ${percent}%`)
+            .map(({ categoryId, percent }) => `${nameOf(categoryId)} ${formatShare(percent)}`)
             .join(t('common.listSeparator')),
         })}
       />
@@ -78,10 +90,11 @@ export function BreakdownChart({ ranking: { yen, count, shares }, rangeName, com
         <CategoryRanking
           list="share"
           shares={shares}
+          month={month}
           colors={colors}
-          describe={comparison ? describeChange : undefined}
+          describe={isComparable ? describeChange : undefined}
         />
-        {comparison && (
+        {comparison && isComparable && (
           <Text variant="bodySmall" color="muted" centered>
             {t(comparison.isPartial ? 'breakdown.comparedPartly' : 'breakdown.compared', {
               period: t(`breakdown.previous.${comparison.period}`),

@@ -19,6 +19,7 @@ import {
   rankCategories,
   type BreakdownPeriod,
 } from '@/lib/domain/breakdown';
+import { monthOf } from '@/lib/domain/days';
 import { firstRecordDay } from '@/lib/domain/totals';
 import { formatDate } from '@/lib/i18n/dates';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -101,6 +102,7 @@ export function BreakdownScreen() {
           key={range.from}
           ranking={ranking}
           rangeName={rangeName}
+          month={period === 'month' ? monthOf(range.from) : undefined}
           comparison={
             period === 'all'
               ? null

@@ -16,6 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { goBack, openCategoryForm, openRecord } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/store';
 import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
+import type { Month } from '@/lib/domain/days';
 import { formatYen, groupDigits } from '@/lib/domain/money';
 import { tallyOverall } from '@/lib/domain/totals';
 import { useTranslation } from '@/lib/i18n/useTranslation';
@@ -25,7 +26,7 @@ import { CategoryTrend } from './CategoryTrend';
 import { QuickAmounts } from './QuickAmounts';
 import { RecordSelection } from './RecordSelection';
 
-export function CategoryDetail({ id }: { id: string }) {
+export function CategoryDetail({ id, month }: { id: string; month?: Month }) {
   const { t } = useTranslation();
   const { name, icon, color, hidden } = useCategoryDisplay()(id);
   const mergeTargetId = useAppSelector((state) => selectMergeTargetId(state, id));
@@ -77,7 +78,7 @@ export function CategoryDetail({ id }: { id: string }) {
       {count > 0 && (
         <>
           <PaceLink testID="category-projection" categoryId={id} />
-          <CategoryTrend categoryId={id} color={color} />
+          <CategoryTrend categoryId={id} color={color} initialMonth={month} />
           <LatestSkips list="category" categoryId={id} onSelect={() => setIsSelecting(true)} />
         </>
       )}

@@ -8,7 +8,7 @@ import type { IconKey } from '@/lib/domain/appearance';
 import { missingPresets } from '@/lib/domain/categoryPresets';
 import { presetNames } from '@/lib/i18n/builtInNames';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { selectCategories } from '@/lib/store/selectors';
+import { selectCategories, selectIsPro } from '@/lib/store/selectors';
 
 type Props = { onSelect: (preset: { name: string; iconKey: IconKey }) => void };
 
@@ -16,6 +16,7 @@ type Props = { onSelect: (preset: { name: string; iconKey: IconKey }) => void };
 export function CategoryPresets({ onSelect }: Props) {
   const { t } = useTranslation();
   const presets = missingPresets(useAppSelector(selectCategories), presetNames);
+  const isPro = useAppSelector(selectIsPro);
   if (presets.length === 0) return null;
 
   return (
@@ -30,7 +31,7 @@ export function CategoryPresets({ onSelect }: Props) {
             <Chip
               key={id}
               testID={`preset-${id}`}
-              icon={iconKey}
+              icon={isPro ? iconKey : undefined}
               label={name}
               onPress={() => onSelect({ name, iconKey })}
             />

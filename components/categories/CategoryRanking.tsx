@@ -8,7 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { openCategory } from '@/hooks/navigation';
 import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
-import type { CategoryShare } from '@/lib/domain/breakdown';
+import { formatShare, type CategoryShare } from '@/lib/domain/breakdown';
+import type { Month } from '@/lib/domain/days';
 import { formatYen } from '@/lib/domain/money';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { ROW_INSETS } from '@/lib/theme/tokens';
@@ -16,13 +17,15 @@ import { ROW_INSETS } from '@/lib/theme/tokens';
 type Props = {
   shares: CategoryShare[];
   list: string;
+  /** The month that a row's page opens on. */
+  month?: Month;
   /** Each row's colour, where it has to match a chart. */
   colors?: string[];
   /** A line under each row. */
   describe?: (share: CategoryShare) => string;
 };
 
-export function CategoryRanking({ shares, list, colors, describe }: Props) {
+export function CategoryRanking({ shares, list, month, colors, describe }: Props) {
   const { t } = useTranslation();
   const getCategoryDisplay = useCategoryDisplay();
 
@@ -36,7 +39,7 @@ export function CategoryRanking({ shares, list, colors, describe }: Props) {
           <Touchable
             key={rank}
             testID={`${list}-${categoryId}`}
-            onPress={() => openCategory(categoryId)}
+            onPress={() => openCategory(categoryId, month)}
             style={[layout.row, styles.row]}
           >
             <IconAvatar name={icon} color={color} />
@@ -54,11 +57,9 @@ export function CategoryRanking({ shares, list, colors, describe }: Props) {
                 <Text variant="bodySmall" color="muted">
                   {t('common.skips', { count })}
                 </Text>
-                <Text
-                  variant="bodySmall"
-                  color="muted"
-                  testID={`${list}-percent`}
-                >{`${percent}%`}</Text>
+                <Text variant="bodySmall" color="muted" testID={`${list}-percent`}>
+                  {formatShare(percent)}
+                </Text>
               </View>
               {describe && (
                 <Text variant="bodySmall" color="muted" testID={`${list}-change`}>

@@ -13,19 +13,21 @@ import { useAppSelector } from '@/hooks/store';
 import { useDateText } from '@/hooks/useDateText';
 import { twelveMonthBars } from '@/lib/domain/bars';
 import { monthAgainstLast } from '@/lib/domain/breakdown';
-import { monthOf } from '@/lib/domain/days';
+import { monthOf, type Month } from '@/lib/domain/days';
 import { formatYen } from '@/lib/domain/money';
 import { tallyOn } from '@/lib/domain/totals';
 import { formatDate } from '@/lib/i18n/dates';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectLedger, selectToday } from '@/lib/store/selectors';
 
-export function CategoryTrend({ categoryId, color }: { categoryId: string; color: string }) {
+type Props = { categoryId: string; color: string; initialMonth?: Month };
+
+export function CategoryTrend({ categoryId, color, initialMonth }: Props) {
   const { t } = useTranslation();
   const dates = useDateText();
   const ledger = useAppSelector(selectLedger);
   const today = useAppSelector(selectToday);
-  const [month, setMonth] = useState(monthOf(today));
+  const [month, setMonth] = useState(initialMonth ?? monthOf(today));
   const { thisYen, lastYen } = monthAgainstLast(ledger, today, categoryId);
   const { yen, count } = tallyOn(ledger, month, { categoryId });
 

@@ -14,6 +14,7 @@ import type { Skip } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
 import { summariseRange, tallyIn } from '@/lib/domain/totals';
 import { useTranslation } from '@/lib/i18n/useTranslation';
+import { holdBrowserBack } from '@/lib/platform/browserBack';
 import { selectHistoryStart, selectLedger } from '@/lib/store/selectors';
 import { moveRecords } from '@/lib/store/thunks/categories';
 
@@ -38,7 +39,7 @@ export function RecordSelection({ categoryId, onClose }: Props) {
   };
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android') return holdBrowserBack(onClose);
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;

@@ -127,3 +127,17 @@ test.each(['a%20b', '..', 'index', 'a/b?c#d'])(
     shows({ 'record-amount': '¥7' });
   },
 );
+
+test('Breakdown opens a category on its month, with no 0% and nothing compared with an empty period', async () => {
+  await openApp('/categories', { skips: [skipOn('2026-12-05'), other('2026-12-06', 200_000)] });
+  await tap('period-earlier');
+  shows({ 'share-cafe': /1 skip<1%$/ });
+  await tap('share-cafe');
+  shows({ 'trend-month': 'December 2026¥480 · 1 skip' });
+});
+
+test('History filtered to a category records to it', async () => {
+  await openApp('/history', { skips: [skipOn(TODAY)] });
+  await tap('filter-cafe', 'history-record-open', 'pad-5', 'record-save');
+  shows({ 'history-total': '¥485' });
+});

@@ -45,6 +45,11 @@ export function GoalForm({ id }: { id?: string }) {
   // A stored one that is no emoji may stay, so that the rest can still be edited.
   const badEmoji = draft.emoji !== initial.emoji && !isEmoji(draft.emoji.trim());
 
+  const unassignedText = [
+    t('goals.unassigned', { count: unassigned.count, total: formatYen(unassigned.yen) }),
+    ...(targetYen && unassigned.yen > targetYen ? [t('goals.overTarget')] : []),
+  ].join('\n');
+
   async function save() {
     setChecked(true);
     if (targetYen && !badName && !badEmoji && !isDeadlineRefused)
@@ -114,10 +119,7 @@ export function GoalForm({ id }: { id?: string }) {
           <SwitchItem
             testID="goal-take-unassigned"
             title={t('goals.takeUnassigned')}
-            description={t('goals.unassigned', {
-              count: unassigned.count,
-              total: formatYen(unassigned.yen),
-            })}
+            description={unassignedText}
             value={takesUnassigned}
             onValueChange={(value) => change({ takesUnassigned: value })}
           />

@@ -119,3 +119,11 @@ describe('the share card', () => {
     },
   );
 });
+
+test('a new goal says when the records that it would take pass its target', async () => {
+  await openApp('/goal-form', { skips: [skipOn(TODAY, 5000)] });
+  await type('goal-target', '5000');
+  expect(screen.queryByText(/past the target/)).toBeNull();
+  await type('goal-target', '4999');
+  expect(screen.getByText(/past the target/)).toBeOnTheScreen();
+});

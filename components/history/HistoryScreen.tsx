@@ -56,7 +56,7 @@ function HistoryPage() {
       listRef={list}
       range={range}
       categoryId={categoryId}
-      floating={<RecordButton testID="history-record-open" />}
+      floating={<RecordButton testID="history-record-open" categoryId={categoryId ?? undefined} />}
       header={
         <View style={styles.filters}>
           <MonthCapsule

@@ -84,7 +84,9 @@ export function HeldItemForm({ id, amount = '' }: { id?: string; amount?: string
           errorId="later-error"
           onChangeText={(text) => change({ amount: text })}
         />
-        <FieldGroup label={t('later.askOn', { day: dates.short(dueOn) })}>
+        <FieldGroup
+          label={dueOn <= today ? t('later.due') : t('later.askOn', { day: dates.short(dueOn) })}
+        >
           <SegmentedControl
             name="later-wait"
             label={t('later.wait')}

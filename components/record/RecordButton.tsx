@@ -1,15 +1,17 @@
 import { FloatingButton } from '@/components/ui/FloatingButton';
-import { openBlankRecord } from '@/hooks/navigation';
+import { openRecord } from '@/hooks/navigation';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
-export function RecordButton({ testID, docked }: { testID: string; docked?: boolean }) {
+type Props = { testID: string; docked?: boolean; categoryId?: string };
+
+export function RecordButton({ testID, docked, categoryId }: Props) {
   const { t } = useTranslation();
   return (
     <FloatingButton
       testID={testID}
       docked={docked}
       label={t('record.open')}
-      onPress={openBlankRecord}
+      onPress={() => openRecord({ category: categoryId })}
     />
   );
 }

@@ -41,7 +41,8 @@ export function RecordForm({ params, onDirtyChange, onDone }: Props) {
   const { t } = useTranslation();
   const { skip, chip, initial, draft, isDirty, change, pressKey, offerAmount } =
     useRecordDraft(params);
-  const { busy, message, submit } = useSubmit();
+  // On a quick save a spinner would only flash, and hold up the result.
+  const { busy, message, submit } = useSubmit({ busyAfterMs: 200 });
   const { confirmThen, dialog } = useConfirmedSave();
   const favorites = useAppSelector((state) => selectUserData(state).favorites);
   const [panel, setPanel] = useState<Panel>('pad');

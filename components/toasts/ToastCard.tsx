@@ -98,7 +98,7 @@ export function ToastCard({ toast, isNewest, onFocusChange }: Props) {
       </View>
       {shared && (
         <View style={[styles.line, styles.badgeLine, { borderColor: `${color}33` }]}>
-          <View style={layout.fill}>{line(badgeLine || t('toast.tellSomeone'), 'bodySmall')}</View>
+          <View style={styles.text}>{line(badgeLine || t('toast.tellSomeone'), 'bodySmall')}</View>
           <ToastAction
             testID="toast-share"
             color={color}

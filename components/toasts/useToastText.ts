@@ -63,6 +63,7 @@ export function useToastText({ notice, badges, reachedGoalId }: Toast): ToastTex
       case 'goalFilled':
         return { title: t(`toast.${notice.kind}`, { count: notice.count }) };
       case 'held':
+        if (notice.dueOn <= today) return { title: t('toast.heldDue') };
         return { title: t('toast.held', { day: dates.short(notice.dueOn) }) };
       case 'error':
         return { title: t(`error.${notice.error}`) };

@@ -39,6 +39,8 @@ export function periodRange(
 
 export type CategoryShare = Tally & { categoryId: string; percent: number };
 
+export const formatShare = (percent: number) => (percent === 0 ? '<1%' : `${percent}%`);
+
 /** Largest first. Spare points go to the largest remainders, so shares add up to 100. */
 export function rankCategories(ledger: Ledger, range: DayRange) {
   const summary = summariseRange(ledger, range);

@@ -32,9 +32,8 @@ const TIDYING_BYTES = 64;
 const OWN_KEYS = ['exportedAt', 'records', 'categories', 'goals', 'badgeAwards', 'settings'];
 
 // Other apps have a formatVersion too.
-const envelopeSchema = z
-  .looseObject({ formatVersion: z.int().check(z.minimum(1)) })
-  .check(z.refine((file) => OWN_KEYS.filter((key) => key in file).length >= 3));
+const hasOwnKeys = (json: unknown) => OWN_KEYS.filter((key) => key in Object(json)).length >= 3;
+const envelopeSchema = z.looseObject({ formatVersion: z.int().check(z.minimum(1)) });
 
 /** Only to word a refusal: tells a backup that is cut or badly saved from a photo. */
 function mentionsOwnKey(bytes: Uint8Array): boolean {
@@ -61,7 +60,8 @@ function* parseFile(bytes: Uint8Array): Steps<{ json: unknown } | ImportError> {
   } catch {
     if (!text.trim()) return { cause: 'empty' };
     if (text.includes('\0') && mentionsOwnKey(bytes)) return { cause: 'otherEncoding' };
-    return { cause: text.trimStart().startsWith('{') ? 'notJson' : 'notBackup' };
+    const isDamaged = text.trimStart().startsWith('{') || mentionsOwnKey(bytes);
+    return { cause: isDamaged ? 'notJson' : 'notBackup' };
   }
 }
 
@@ -116,8 +116,9 @@ function* checkFile(
   byteCount: number,
   current: Ledger,
 ): Steps<Backup | ImportError> {
+  if (!hasOwnKeys(json)) return { cause: 'notBackup' };
   const envelope = envelopeSchema.safeParse(json).data;
-  if (!envelope) return { cause: 'notBackup' };
+  if (!envelope) return fieldError(json, ['formatVersion']);
   if (envelope.formatVersion > BACKUP_VERSION) return { cause: 'newer' };
   const file = BACKUP_MIGRATIONS.slice(envelope.formatVersion - 1).reduce<Record<string, unknown>>(
     (old, migrate) => migrate(old),

@@ -66,7 +66,13 @@ export const calculator = defineStrings(
     myPace: 'My pace: {{monthly}}',
     monthlyExample: 'e.g. 5,000',
     every: { daily: 'a day', monthly: 'a month' },
-    inEach: { daily: 'a day', weekly: 'a week', monthly: 'a month', yearly: 'a year' },
+    inEach: {
+      all: 'in all',
+      daily: 'a day',
+      weekly: 'a week',
+      monthly: 'a month',
+      yearly: 'a year',
+    },
     inSkips_one: 'That is about {{count, grouped}} {{category}} skip {{period}}, at {{each}} each.',
     inSkips_other:
       'That is about {{count, grouped}} {{category}} skips {{period}}, at {{each}} each.',
@@ -131,7 +137,7 @@ export const calculator = defineStrings(
     myPace: '今のペース：{{monthly}}',
     monthlyExample: '例：5,000',
     every: { daily: '/ 日', monthly: '/ 月' },
-    inEach: { daily: '1日に', weekly: '週に', monthly: '月に', yearly: '年に' },
+    inEach: { all: 'あと', daily: '1日に', weekly: '週に', monthly: '月に', yearly: '年に' },
     inSkips_other: '{{category}}（1回{{each}}）なら、{{period}}約{{count, grouped}}回。',
     arrival_other: '毎月{{monthly}}なら、{{month}}（{{count, grouped}}か月後）に届きます。',
     outOfReach: '毎月{{monthly}}だと、{{years}}年より先になります。',

@@ -102,6 +102,7 @@ export const backupFields = defineStrings(
     calcDefaultRate: 'default rate',
     lastCategoryId: 'last category',
     weekStart: 'start of the week',
+    formatVersion: 'version',
     other: 'an on/off setting',
   },
   {
@@ -138,6 +139,7 @@ export const backupFields = defineStrings(
     calcDefaultRate: 'いつもの年利',
     lastCategoryId: '前回のカテゴリ',
     weekStart: '週の始まり',
+    formatVersion: 'バージョン',
     other: 'オン・オフの設定',
   },
 );

@@ -62,6 +62,12 @@ test.each([
     Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 16, 74, 70, 73, 70]),
     "wasn't made by this app",
   ],
+  ['a backup under a comment', `// mine\n${clean}`, 'cut short or damaged'],
+  [
+    'a version in quotes',
+    edited((file) => (file.formatVersion = '1')),
+    'Version: "1" isn\'t allowed',
+  ],
   ['a text file', 'milk, eggs', "wasn't made by this app"],
   ['another app’s version 7', '{"formatVersion":7,"accounts":[]}', "wasn't made by this app"],
   [
