@@ -7,6 +7,9 @@ import { toastShown } from '@/lib/store/toastsSlice';
 
 import { useAppDispatch } from './store';
 
+/** For a change that is usually quick, where a spinner would only flash and hold up the result. */
+export const SPINNER_DELAY_MS = 200;
+
 /** Runs one change at a time for a form, and holds the reason when it fails. */
 export function useSubmit({ busyAfterMs = 0 } = {}) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/store';
 import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
-import { useSubmit } from '@/hooks/useSubmit';
+import { SPINNER_DELAY_MS, useSubmit } from '@/hooks/useSubmit';
 import { GENERIC_ICON } from '@/lib/domain/appearance';
 import { leastUsedColor, type CategoryFields } from '@/lib/domain/categories';
 import { withoutId } from '@/lib/domain/lists';
@@ -48,7 +48,7 @@ export function MoveDialog({
 }: Props) {
   const { t } = useTranslation();
   const getCategoryDisplay = useCategoryDisplay();
-  const { busy, message, submit, clearError } = useSubmit();
+  const { busy, message, submit, clearError } = useSubmit({ busyAfterMs: SPINNER_DELAY_MS });
   const categories = useAppSelector(selectCategories);
   // Read once, so that the preview holds still while the move is saved.
   const [{ yen, count }] = useState(tally);

@@ -6,7 +6,7 @@ import { HelperText } from '@/components/ui/HelperText';
 import { goBack } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/store';
 import { useRecordDraft, type RecordDraft, type RecordParams } from '@/hooks/useRecordDraft';
-import { useSubmit } from '@/hooks/useSubmit';
+import { SPINNER_DELAY_MS, useSubmit } from '@/hooks/useSubmit';
 import { findFavorite } from '@/lib/domain/chips';
 import { refOf } from '@/lib/domain/ledger';
 import { LIMITS, type Skip } from '@/lib/domain/model';
@@ -41,8 +41,7 @@ export function RecordForm({ params, onDirtyChange, onDone }: Props) {
   const { t } = useTranslation();
   const { skip, chip, initial, draft, isDirty, change, pressKey, offerAmount } =
     useRecordDraft(params);
-  // On a quick save a spinner would only flash, and hold up the result.
-  const { busy, message, submit } = useSubmit({ busyAfterMs: 200 });
+  const { busy, message, submit } = useSubmit({ busyAfterMs: SPINNER_DELAY_MS });
   const { confirmThen, dialog } = useConfirmedSave();
   const favorites = useAppSelector((state) => selectUserData(state).favorites);
   const [panel, setPanel] = useState<Panel>('pad');
