@@ -1,4 +1,4 @@
-import { FAMILY, goalOf, skipOn, TODAY, withOwnCategories } from '@/test/samples';
+import { FAMILY, goalOf, skipOn, withOwnCategories } from '@/test/samples';
 
 import { expect, test } from './app';
 

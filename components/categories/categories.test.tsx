@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { all, one, openApp, settle, shows, storedHead, tap, type, wait } from '@/test/phone';
+import { all, one, openApp, settle, shows, storedHead, tap, type } from '@/test/phone';
 import { skipOn, TODAY, withOwnCategories } from '@/test/samples';
 
 const other = (day, yen) => skipOn(day, yen, { categoryId: 'other' });
