@@ -43,15 +43,19 @@ async function settled(page) {
 async function doubleTap(page, { x, y }, gap = 250) {
   const outcomes = [];
   const start = await page.evaluate(() => (window.tapTime ?? 1e9) + 10_000);
-  for (const time of [start, start + gap]) {
-    await page.evaluate((value) => {
+  const stampAt = (time) =>
+    page.evaluate((value) => {
       window.tapTime = value;
       Object.defineProperty(Event.prototype, 'timeStamp', { value, configurable: true });
     }, time);
+  for (const time of [start, start + gap]) {
+    await stampAt(time);
     await page.mouse.click(x, y);
     await page.waitForTimeout(60);
     outcomes.push(await settled(page));
   }
+  // The next tap is one of its own.
+  await stampAt(start + 10_000);
   return outcomes;
 }
 
@@ -144,6 +148,7 @@ for (const size of SIZES) {
         await doubleTap(page, { x: x + width * across, y: y + height / 2 }, 80);
         await app.shows({ dialog: /Delete all data\?/ });
         await app.tap('question-cancel');
+        await app.shows({ dialog: [] });
       }
       await app.go('/');
       await app.shows({ 'total-all': '¥1,440' });

@@ -6,6 +6,8 @@ import { expect, test } from './app';
 
 test('cancelled, pending and failed purchases each say the right thing', async ({ app, page }) => {
   await app.open('/paywall');
+  // The check after launch must not take a call that is meant for a purchase.
+  await expect(app.one('paywall-buy')).toBeEnabled();
   await page.clock.runFor(2000);
   const buyWith = async (call) => {
     await expect(app.one('paywall-buy')).toBeEnabled();
