@@ -91,6 +91,19 @@ test('an amount gains commas as it is typed, and the caret keeps its place', asy
   await app.shows({ 'calc-error': [] });
 });
 
+test('typing replaces the example, and loses no digit on a busy page', async ({ app, page }) => {
+  await app.open('/calculator');
+  await app.shows({ 'calc-principal': '¥500' });
+  // Timers wait, as they do behind key presses when the page is busy.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await app.one('calc-amount').click();
+  await page.keyboard.type('38');
+  await page.clock.resume();
+  await app.shows({ 'calc-principal': '¥38' });
+  await page.keyboard.type('000');
+  await expect(app.one('calc-amount')).toHaveValue('38,000');
+});
+
 test('a held item survives a reload, and comes due on Home', async ({ app, page }) => {
   await app.open('/calculator');
   await app.one('calc-amount').fill('38000');

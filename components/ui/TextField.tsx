@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { visibleLength } from '@/lib/domain/text';
+import { selectingOnFocus } from '@/lib/platform/caret';
 import { MIN_TOUCH_SIZE, TYPOGRAPHY } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/usePalette';
 
@@ -48,6 +49,7 @@ export function TextField({
   flush,
   right,
   children,
+  selectTextOnFocus,
   ...input
 }: Props) {
   const { line, dark } = usePalette();
@@ -84,6 +86,7 @@ export function TextField({
           keyboardAppearance={dark ? 'dark' : 'light'}
           underlineColor={flush || right || children ? line : 'transparent'}
           {...input}
+          {...(selectTextOnFocus && selectingOnFocus(input.onFocus))}
           value={value}
           error={Boolean(error)}
           style={[styles.input, value === '' && styles.empty]}

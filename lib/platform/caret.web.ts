@@ -1,4 +1,4 @@
-import type { TextInputChangeEvent } from 'react-native';
+import type { TextInputChangeEvent, TextInputProps } from 'react-native';
 
 /** A browser throws the caret to the end when commas are put in, so it is set back before the same digits. */
 export function keepCaretAmongDigits(event: TextInputChangeEvent) {
@@ -13,3 +13,18 @@ export function keepCaretAmongDigits(event: TextInputChangeEvent) {
     input.setSelectionRange(caret, caret);
   });
 }
+
+/** React Native Web selects on a timer alone, which on a busy page catches the first key typed. */
+export const selectingOnFocus = (
+  onFocus: TextInputProps['onFocus'],
+): Pick<TextInputProps, 'onFocus' | 'selectTextOnFocus'> => ({
+  onFocus(event) {
+    const input = event.target as unknown as HTMLInputElement;
+    input.select();
+    // Safari places the caret after this event, so it needs telling again.
+    const again = setTimeout(() => document.activeElement === input && input.select());
+    input.addEventListener('keydown', () => clearTimeout(again), { once: true });
+    input.addEventListener('input', () => clearTimeout(again), { once: true });
+    onFocus?.(event);
+  },
+});
