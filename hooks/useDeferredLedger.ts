@@ -4,18 +4,28 @@ import type { Ledger } from '@/lib/domain/model';
 import { selectLedger } from '@/lib/store/selectors';
 
 import { afterNextFrame } from './afterNextFrame';
-import { useAppSelector } from './store';
+import { useAppStore } from './store';
 
-/** The ledger for charts and summaries, which draw a frame after the totals have. */
+/** The ledger for charts and summaries, which draw a frame after the totals have, and not with them too. */
 export function useDeferredLedger(): Ledger {
-  const ledger = useAppSelector(selectLedger);
-  const [deferred, setDeferred] = useState(ledger);
-  useEffect(
-    () =>
-      ledger === deferred
-        ? undefined
-        : afterNextFrame(() => startTransition(() => setDeferred(ledger))),
-    [ledger, deferred],
-  );
-  return deferred;
+  const store = useAppStore();
+  const [ledger, setLedger] = useState(() => selectLedger(store.getState()));
+
+  useEffect(() => {
+    let cancel: (() => void) | undefined;
+    function catchUp() {
+      cancel?.();
+      const latest = selectLedger(store.getState());
+      if (latest !== ledger)
+        cancel = afterNextFrame(() => startTransition(() => setLedger(latest)));
+    }
+    catchUp();
+    const unsubscribe = store.subscribe(catchUp);
+    return () => {
+      unsubscribe();
+      cancel?.();
+    };
+  }, [store, ledger]);
+
+  return ledger;
 }

@@ -26,20 +26,50 @@ const TABS = [
   { name: 'settings', id: 'settings', icon: 'cog-outline', activeIcon: 'cog' },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
-  const { card, line, accent, muted } = usePalette();
-  const current = state.routes[state.index]?.name;
+type TabProps = {
+  tab: (typeof TABS)[number];
+  selected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+};
 
-  function press(name: string) {
-    const target = state.routes.find((route) => route.name === name)?.key;
+function Tab({ tab: { name, id, icon, activeIcon }, selected, navigation }: TabProps) {
+  const { t } = useTranslation();
+  const { accent, muted } = usePalette();
+
+  function press() {
+    const target = navigation.getState().routes.find((route) => route.name === name)?.key;
     const { defaultPrevented } = navigation.emit({
       type: 'tabPress',
       target,
       canPreventDefault: true,
     });
-    if (name !== current && !defaultPrevented) navigation.navigate(name);
+    if (!selected && !defaultPrevented) navigation.navigate(name);
   }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      testID={`tab-${id}`}
+      onPress={press}
+      style={styles.tab}
+    >
+      <Icon name={selected ? activeIcon : icon} size={24} color={selected ? accent : muted} />
+      <Text
+        variant="labelSmall"
+        color={selected ? 'accent' : 'muted'}
+        maxFontSizeMultiplier={1.1}
+        style={selected && styles.selected}
+      >
+        {t(`tabs.${id}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { card, line } = usePalette();
+  const current = state.routes[state.index]?.name;
 
   return (
     <View
@@ -49,29 +79,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         { backgroundColor: card, borderColor: line, paddingBottom: insets.bottom },
       ]}
     >
-      {TABS.map(({ name, id, icon, activeIcon }) => {
-        const selected = name === current;
-        return (
-          <Touchable
-            key={id}
-            role="tab"
-            aria-selected={selected}
-            testID={`tab-${id}`}
-            onPress={() => press(name)}
-            style={styles.tab}
-          >
-            <Icon name={selected ? activeIcon : icon} size={24} color={selected ? accent : muted} />
-            <Text
-              variant="labelSmall"
-              color={selected ? 'accent' : 'muted'}
-              maxFontSizeMultiplier={1.1}
-              style={selected && styles.selected}
-            >
-              {t(`tabs.${id}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <Tab key={tab.id} tab={tab} selected={tab.name === current} navigation={navigation} />
+      ))}
     </View>
   );
 }

@@ -13,8 +13,8 @@ import type { Skip } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
 import { withErrorToast } from '@/lib/store/thunks/commit';
 import { deleteSkip } from '@/lib/store/thunks/skips';
+import { themedStyles } from '@/lib/theme/themedStyles';
 import { RADIUS } from '@/lib/theme/tokens';
-import { usePalette } from '@/lib/theme/usePalette';
 
 import { SkipRow } from './SkipRow';
 
@@ -46,37 +46,36 @@ export const SkipItem = memo(function SkipItem({
   isSelected = false,
   onToggle,
 }: Props) {
-  const { card, line } = usePalette();
+  const fills = useFills();
   const dispatch = useAppDispatch();
   const remove = () => dispatch(withErrorToast(deleteSkip(refOf(skip))));
   const testID = `${list}-row`;
+  const slice = [
+    styles.slice,
+    fills.slice,
+    dayYen !== null && styles.first,
+    endsDay && styles.last,
+  ];
 
   return (
-    <View>
+    <>
       {dayYen !== null && (
         <DayHeading day={dayOf(skip.occurredAt)} yen={dayYen} testID={`${list}-day-total`} />
       )}
-      <View
-        style={[
-          styles.slice,
-          dayYen !== null && styles.first,
-          endsDay && styles.last,
-          { backgroundColor: card, borderColor: line },
-        ]}
-      >
-        {onToggle ? (
+      {onToggle ? (
+        <View style={slice}>
           <SkipRow
             skip={skip}
             testID={testID}
             selection={{ isSelected, onToggle: () => onToggle(skip) }}
           />
-        ) : (
-          <SwipeToDelete onDelete={remove}>
-            <SkipRow skip={skip} testID={testID} onDelete={remove} />
-          </SwipeToDelete>
-        )}
-      </View>
-    </View>
+        </View>
+      ) : (
+        <SwipeToDelete onDelete={remove} style={slice}>
+          <SkipRow skip={skip} testID={testID} onDelete={remove} />
+        </SwipeToDelete>
+      )}
+    </>
   );
 });
 
@@ -86,3 +85,7 @@ const styles = StyleSheet.create({
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
   last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS, marginBottom: 10 },
 });
+
+const useFills = themedStyles(({ card, line }) => ({
+  slice: { backgroundColor: card, borderColor: line },
+}));

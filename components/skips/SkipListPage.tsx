@@ -28,6 +28,7 @@ type Props = SkipFilter &
 
 const BATCH = 100;
 const ROW_HEIGHT = 64;
+const DRAW_DISTANCE = 250;
 
 /** A page of records of any length: rows are read in batches, and only those near the view are mounted. */
 export function SkipListPage({
@@ -45,6 +46,7 @@ export function SkipListPage({
   const [read, setRead] = useState({ query, limit: BATCH });
   if (read.query !== query) setRead({ query, limit: BATCH });
   const { limit } = read;
+  const [hasScrolled, setHasScrolled] = useState(false);
   const { height } = useWindowDimensions();
   const { rows, lockedCount } = useSkipList(
     useAppSelector(selectLedger),
@@ -72,10 +74,14 @@ export function SkipListPage({
           )}
           // Holding the first row in place would hide a new record above it.
           maintainVisibleContentPosition={{ disabled: true }}
-          drawDistance={120}
+          // At the top the list draws a header's height ahead unasked, which is enough to start on.
+          drawDistance={hasScrolled ? DRAW_DISTANCE : 0}
           // A screenful in one pass. Left alone, the list measures after every two rows.
           overrideProps={{ initialDrawBatchSize: Math.ceil(height / ROW_HEIGHT) - 3 }}
-          onScroll={({ nativeEvent }) => scrollY.setValue(nativeEvent.contentOffset.y)}
+          onScroll={({ nativeEvent }) => {
+            scrollY.setValue(nativeEvent.contentOffset.y);
+            setHasScrolled(true);
+          }}
           onEndReachedThreshold={3}
           onEndReached={() => rows.length === limit && setRead({ query, limit: 2 * limit })}
           ListHeaderComponent={

@@ -82,6 +82,10 @@ export function BottomSheet({ label, guarded = false, onClose, children }: Props
       animated={Platform.OS !== 'web'}
       gestureEnabled
       disableElevation
+      // Each is an animated view that a sheet of one height has no use for.
+      drawUnderStatusBar={false}
+      overdrawEnabled={false}
+      CustomHeaderComponent={<View style={[styles.grip, { backgroundColor: line }]} />}
       useBottomSafeAreaPadding={false}
       initialTranslateFactor={0.6}
       defaultOverlayOpacity={0.45}
@@ -102,7 +106,6 @@ export function BottomSheet({ label, guarded = false, onClose, children }: Props
       }}
       testIDs={{ backdrop: 'sheet-backdrop' }}
       containerStyle={{ ...styles.sheet, backgroundColor: card }}
-      indicatorStyle={{ ...styles.grip, backgroundColor: line }}
     >
       <DragsFromTop
         role="dialog"
@@ -122,6 +125,6 @@ export function BottomSheet({ label, guarded = false, onClose, children }: Props
 
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
-  grip: { width: 36, height: 4, marginTop: 6, marginBottom: 0 },
+  grip: { width: 36, height: 4, marginTop: 6, borderRadius: 2, alignSelf: 'center' },
   content: { flexShrink: 1, paddingHorizontal: GUTTER },
 });

@@ -9,7 +9,8 @@ import { iconSource } from './Icon';
 
 type Props = {
   label: string;
-  testID: string; /** In a band of its own under the page, where it covers nothing. */
+  testID: string;
+  /** In a band of its own under the page, where it covers nothing. */
   docked?: boolean;
   onPress: () => void;
 };
@@ -33,7 +34,8 @@ export function FloatingButton({ label, testID, docked, onPress }: Props) {
   return docked ? <View style={[styles.band, { borderColor: line }]}>{button}</View> : button;
 }
 
-const THEME = { fonts: { labelLarge: TYPOGRAPHY.titleSmall } };
+// Paper would run its entrance on every mount, though the button is there from the start.
+const THEME = { fonts: { labelLarge: TYPOGRAPHY.titleSmall }, animation: { scale: 0 } };
 
 const styles = StyleSheet.create({
   band: { paddingHorizontal: GUTTER, paddingVertical: 6, borderTopWidth: 1 },

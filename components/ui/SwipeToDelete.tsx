@@ -1,12 +1,20 @@
 import { useState, type ReactNode } from 'react';
-import { Animated, PanResponder, Platform, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  PanResponder,
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { usePalette } from '@/lib/theme/usePalette';
 
 import { Icon } from './Icon';
 import { layout } from './layout';
 
-type Props = { onDelete: () => void; children: ReactNode };
+type Props = { onDelete: () => void; style: StyleProp<ViewStyle>; children: ReactNode };
 
 const START_DISTANCE = 10;
 const TRIGGER_DISTANCE = 96;
@@ -15,7 +23,7 @@ const TRIGGER_DISTANCE = 96;
  * Swiping left far enough, then letting go, acts at once.
  * It uses the built-in responder: gesture-handler's swipeable nearly doubles the time a list takes to open.
  */
-export function SwipeToDelete({ onDelete, children }: Props) {
+export function SwipeToDelete({ onDelete, style, children }: Props) {
   const { danger, page, card } = usePalette();
   const [offset] = useState(() => new Animated.Value(0));
   const [swiping, setSwiping] = useState(false);
@@ -45,7 +53,7 @@ export function SwipeToDelete({ onDelete, children }: Props) {
   });
 
   return (
-    <View {...panHandlers} style={layout.dragsSideways}>
+    <View {...panHandlers} style={[layout.dragsSideways, style]}>
       {swiping && (
         <View style={[styles.behind, { backgroundColor: danger }]}>
           <Icon name="trash-can-outline" color={page} />

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { DEFAULT_THEME } from '@/lib/domain/appearance';
 import { backupNudgeCount } from '@/lib/domain/backup/nudge';
@@ -58,6 +58,11 @@ export const selectHeldItem = (state: RootState, id: string | undefined) =>
 export const selectHomeChips = createSelector(
   [selectUserData, selectToday, (state: RootState) => selectDevice(state).chipOrder],
   homeChips,
+  // Most saves leave the chips as they were, and so need not redraw them.
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: (a, b) => JSON.stringify(a) === JSON.stringify(b) },
+  },
 );
 
 /** The pace of all records, as Home, a goal's page and the calculator start from it. */
