@@ -7,7 +7,7 @@ import { testBilling } from '@/lib/platform/billing/testBilling';
 import { localDiagnostics } from '@/lib/platform/diagnostics';
 import { withStorageLock } from '@/lib/platform/storageLock';
 import { createAppStore } from '@/lib/store/store';
-import { pickBackup } from '@/lib/store/thunks/backup';
+import { pickBackup } from '@/lib/store/thunks/pickBackup';
 import { saveGoal } from '@/lib/store/thunks/goals';
 import { importBackup } from '@/lib/store/thunks/replaceData';
 import { recordSkip } from '@/lib/store/thunks/skips';

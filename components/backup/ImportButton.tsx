@@ -9,7 +9,7 @@ import { useAppDispatch } from '@/hooks/store';
 import type { BackupResult } from '@/lib/domain/backup/read';
 import { importErrorText } from '@/lib/i18n/importErrorText';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { pickBackup } from '@/lib/store/thunks/backup';
+import { pickBackup } from '@/lib/store/thunks/pickBackup';
 
 import { ReplaceDialog } from './ReplaceDialog';
 

@@ -15,7 +15,7 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 import type { StorageErrorReason } from '@/lib/store/storage/format';
 import type { Recovery } from '@/lib/store/storage/recover';
 import { reloadPersistedState } from '@/lib/store/thunks/lifecycle';
-import { exportRescue, readRecovery, repairData } from '@/lib/store/thunks/recovery';
+import { exportRescue, readRecovery, recordCountOf, repairData } from '@/lib/store/thunks/recovery';
 
 import { EraseButton } from './EraseButton';
 import { ExportButton } from './ExportButton';
@@ -36,7 +36,7 @@ function RepairDialog({ recovery, onClose }: { recovery: Recovery; onClose: () =
         label: t('recovery.repair'),
         testID: 'recovery-repair-confirm',
         loading: busy,
-        onPress: () => submit(afterPaint(repairData(standInName))),
+        onPress: () => submit(afterPaint(repairData(standInName, recordCountOf(recovery.state)))),
       }}
     >
       <RecoverySummary recovery={recovery} />

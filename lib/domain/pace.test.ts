@@ -160,3 +160,9 @@ describe('a goal', () => {
     );
   });
 });
+
+test('a one-off from before a long break is not offered, as counting it would change nothing', () => {
+  const habit = ago(run(14), 480);
+  expect(pace([...habit, ...ago([100], 38_000)]).oneOffs).toEqual([]);
+  expect(pace([...habit, ...ago([50], 38_000)]).oneOffs).toHaveLength(1);
+});

@@ -123,6 +123,14 @@ function recordedDaysOf(
     .reverse();
 }
 
+/** The days, newest first, as far back as the latest long break. */
+function sinceLastBreak<Item extends { day: Day }>(days: Item[], today: Day): Item[] {
+  const breakAt = days.findIndex(
+    ({ day }, index) => daysApart(day, days[index - 1]?.day ?? today) > PACE_RULES.longestBreak,
+  );
+  return breakAt < 0 ? days : days.slice(0, breakAt);
+}
+
 export type PaceScope = { categoryId?: string | null; countsOneOffs?: boolean };
 
 export function paceOn(
@@ -132,12 +140,13 @@ export function paceOn(
 ): Pace {
   const range = windowUpTo(today);
   const oneOffs = findOneOffs(ledger, range, categoryId);
-  const all = recordedDaysOf(ledger, range, categoryId, countsOneOffs ? [] : oneOffs);
-
-  const breakAt = all.findIndex(
-    ({ day }, index) => daysApart(day, all[index - 1]?.day ?? today) > PACE_RULES.longestBreak,
-  );
-  const counted = breakAt < 0 ? all : all.slice(0, breakAt);
+  const withOneOffs = recordedDaysOf(ledger, range, categoryId, []);
+  const all =
+    countsOneOffs || oneOffs.length === 0
+      ? withOneOffs
+      : recordedDaysOf(ledger, range, categoryId, oneOffs);
+  const counted = sinceLastBreak(all, today);
+  const countable = sinceLastBreak(withOneOffs, today);
   const yen = counted.reduce((sum, each) => sum + each.yen, 0);
   const count = counted.reduce((sum, each) => sum + each.count, 0);
   const [first, last, recordedDays] = [
@@ -163,9 +172,9 @@ export function paceOn(
     rate: missing.recordedDays || missing.waitingDays ? null : { yen: yen * gaps, days },
     count,
     since: count ? first : null,
-    oneOffs,
+    oneOffs: oneOffs.filter((skip) => countable.some(({ day }) => day === dayOf(skip.occurredAt))),
     missing,
-    isAfterBreak: breakAt >= 0 || (all.length === 0 && hasOlder()),
+    isAfterBreak: counted.length < all.length || (all.length === 0 && hasOlder()),
   };
 }
 

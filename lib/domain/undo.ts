@@ -2,7 +2,7 @@ import { badgeProgress, newBadges } from './badges';
 import { dayOf, type Moment } from './days';
 import { updateGoalStatuses } from './goals';
 import { habitKey } from './habits';
-import { insertSkip, refOf, removeSkip } from './ledger';
+import { findSkip, insertSkip, refOf, removeSkip } from './ledger';
 import type { Ledger, Skip, UserData } from './model';
 import { relinkCategories } from './userData';
 
@@ -56,10 +56,14 @@ export function revertChange(
 
   const byId = ({ id }: { id: string }) => id;
   const goals = revertList(current.goals, before.goals, after.goals, byId);
-  const without = skipsOnlyIn(after.ledger, before.ledger)
-    .map(refOf)
-    .reduce(removeSkip, current.ledger);
+  const changed = skipsOnlyIn(after.ledger, before.ledger);
+  const without = changed.map(refOf).reduce(removeSkip, current.ledger);
   const ledger = skipsOnlyIn(before.ledger, after.ledger)
+    .map((old) => {
+      const edited = changed.find(({ id }) => id === old.id);
+      const latest = edited && findSkip(current.ledger, refOf(edited));
+      return edited && latest ? revertFields(latest, old, edited) : old;
+    })
     .map((skip) => ({
       ...skip,
       categoryId: resolveCategoryId(skip.categoryId),

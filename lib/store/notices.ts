@@ -33,6 +33,7 @@ export type Notice =
       kind:
         | 'goalArchived'
         | 'goalRestored'
+        | 'goalDeleted'
         | 'heldRemoved'
         | 'heldBought'
         | 'unpinned'
@@ -42,14 +43,7 @@ export type Notice =
   | { kind: 'error'; error: ErrorCode }
   | {
       kind:
-        | 'badges'
-        | 'categorySaved'
-        | 'goalSaved'
-        | 'goalDeleted'
-        | 'pinned'
-        | 'rateSaved'
-        | 'exported'
-        | 'erased';
+        'badges' | 'categorySaved' | 'goalSaved' | 'pinned' | 'rateSaved' | 'exported' | 'erased';
     };
 
 export type Toast = {

@@ -18,7 +18,12 @@ const slices = combineReducers({ userData: userDataSlice.reducer, device: device
 function withChipOrder(before: PersistedState, after: PersistedState, today: Day): PersistedState {
   const orderIn = ({ userData }: PersistedState, order: string[]) =>
     homeChips(userData, today, order).learned.map(habitKey);
-  const chipOrder = orderIn(after, orderIn(before, before.device.chipOrder));
+  // An Undo brings its own order. Any other change starts from what was on screen.
+  const isGiven = after.device.chipOrder !== before.device.chipOrder;
+  const chipOrder = orderIn(
+    after,
+    isGiven ? after.device.chipOrder : orderIn(before, before.device.chipOrder),
+  );
   return shallowEqual(chipOrder, after.device.chipOrder)
     ? after
     : { ...after, device: { ...after.device, chipOrder } };

@@ -25,7 +25,9 @@ export function backupNudgeCount(
   today: Day,
 ): number {
   if (nudgeDismissedOn && Math.abs(daysApart(nudgeDismissedOn, today)) < REST_DAYS) return 0;
-  const months = Object.values(ledger).map((skips) => unsavedIn(skips)(backedUpAt ?? ''));
+  // A time still to come was read from a wrong clock, and would vouch for every later record.
+  const since = backedUpAt && backedUpAt < startOfDay(shiftDay(today, 2)) ? backedUpAt : '';
+  const months = Object.values(ledger).map((skips) => unsavedIn(skips)(since));
   const count = months.reduce((sum, month) => sum + month.count, 0);
   const cutoff = startOfDay(shiftDay(today, -REST_DAYS));
   return count >= LEAST_RECORDS && months.some(({ oldest }) => oldest < cutoff) ? count : 0;

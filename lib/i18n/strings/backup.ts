@@ -98,7 +98,7 @@ export const recovery = defineStrings(
     cannotTell:
       "The list of records is damaged too, so the app can't tell whether others are gone.",
     defaults:
-      'Some categories, goals or settings could not be read. They get defaults, or a stand-in named Recovered.',
+      'Some categories, goals, favourites, held items or settings could not be read. They are left out, or get defaults or a stand-in named Recovered.',
     standIn: 'Recovered',
     repair: 'Repair',
     repairTitle: 'Carry on with what can be read?',
@@ -127,7 +127,8 @@ export const recovery = defineStrings(
     moreMonths_other: 'ほか{{count}}か月分',
     noneMissing: 'なくなった記録はありません。',
     cannotTell: '記録の目次もこわれているため、ほかに消えたものがあるかはわかりません。',
-    defaults: '読めなかったカテゴリ・目標・設定は、初期値や「復旧分」という名前になります。',
+    defaults:
+      '読めなかったカテゴリ・目標・お気に入り・保留中のもの・設定は、なくなるか、初期値や「復旧分」という名前になります。',
     standIn: '復旧分',
     repair: '修復する',
     repairTitle: '読めたデータで続けますか？',

@@ -9,6 +9,7 @@ import { goalOf, history, PRO, skipOn, storedRows, TODAY, withOwnCategories } fr
 import { launch } from '@/test/storeKit';
 
 import { exportBackup } from '../thunks/backup';
+import { pickBackup } from '../thunks/pickBackup';
 import { exportRescue, readRecovery, repairData } from '../thunks/recovery';
 import { eraseAllData } from '../thunks/replaceData';
 import { deleteSkip } from '../thunks/skips';
@@ -291,4 +292,59 @@ test('whatever stretch of text is damaged, every record, category and goal outsi
     }),
     { numRuns: 500 },
   );
+});
+
+test('a row that names no category of its page costs the other rows nothing', async () => {
+  const skips = [skipOn('2027-01-01', 100), skipOn('2027-01-02', 200, { goalId: 'trip' })];
+  const { next } = await repaired(
+    (rows) => edit(rows, pageKeys(rows)[0], (text) => text.replace(',100,1,', ',100,7,')),
+    { skips, goals: [goalOf()] },
+  );
+  const standIn = next.userData().categories.at(-1);
+  expect(standIn.name).toBe('Recovered');
+  expect(next.skips()).toEqual([{ ...skips[0], categoryId: standIn.id }, skips[1]]);
+});
+
+test('rows are not given the wrong category when their page has lost a name', async () => {
+  const skips = [skipOn('2027-01-01', 100), skipOn('2027-01-02', 200, { categoryId: 'snacks' })];
+  const { next } = await repaired(
+    (rows) => edit(rows, pageKeys(rows)[0], (text) => text.replace('"cafe",', '')),
+    { skips },
+  );
+  expect(next.skips().map(({ categoryId }) => categoryId)).toEqual(
+    next
+      .userData()
+      .categories.slice(7)
+      .map(({ id }) => id),
+  );
+});
+
+test('an item that is lost without a trace in the records is still reported', async () => {
+  const { next, report } = await repaired((rows) =>
+    edit(rows, HEAD_KEY, (text) => text.replace('{"id":"mug"', '#"id":"mug"')),
+  );
+  expect([next.userData().heldItems, report.isHeadDamaged]).toEqual([[], true]);
+});
+
+describe('with a damaged head', () => {
+  async function damaged() {
+    const rows = await storedRows({ skips: history(300) });
+    return open(edit(rows, HEAD_KEY, (text) => text.trimEnd().slice(0, -1)));
+  }
+
+  test('an import says how many of the records that can be saved it lacks', async () => {
+    const app = await damaged();
+    app.pick(readFileSync('test/cases/backup-20.json'));
+    expect((await app.dispatch(pickBackup())).backup.missingCount).toBe(300);
+  });
+
+  test('a repair that would keep less than it promised changes nothing', async () => {
+    const app = await damaged();
+    const before = new Map(app.storage.rows);
+    const { getItem } = app.storage;
+    app.storage.getItem = (key) =>
+      key === pageKeys(before)[0] ? Promise.reject(new Error('Busy')) : getItem(key);
+    expect(await app.dispatch(repairData('Recovered', 300))).toBe('writeFailed');
+    expect(app.storage.rows).toEqual(before);
+  });
 });

@@ -46,7 +46,7 @@ export async function recover(
   for (const key of await ownKeys(storage))
     stored.set(key, await storage.getItem(key).catch(() => null));
 
-  const { head: found, isIndexWhole } = recoverHead(stored.get(HEAD_KEY));
+  const { head: found, isIndexWhole, areListsWhole } = recoverHead(stored.get(HEAD_KEY));
   const { head, rows } = migrateIfPossible({ head: found, rows: stored }, migrations);
   const pages = recoverPages(rows, { ...found, isWhole: isIndexWhole });
 
@@ -98,7 +98,8 @@ export async function recover(
   const { data: book } = userDetailsSchema.safeParse(
     head.book && { ...initialLists, ...head.book },
   );
-  const isHeadDamaged = JSON.stringify(book) !== JSON.stringify(userDetailsSchema.parse(userData));
+  const isHeadDamaged =
+    !areListsWhole || JSON.stringify(book) !== JSON.stringify(userDetailsSchema.parse(userData));
   return {
     state: { userData, device },
     intactPages,

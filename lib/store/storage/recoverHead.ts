@@ -34,10 +34,17 @@ export function recoverHead(stored: string | null | undefined) {
     );
   const pages: Record<string, string[]> = byMonth(/\["\w+"(?:,"\w+")*\]/);
 
+  const version = readField(text, 'version');
+  const isListWhole = (name: string) =>
+    text.includes(`"${name}":${JSON.stringify(lists[name] ?? [])}`) ||
+    // Version 1 had fewer lists.
+    (version === 1 && !text.includes(`"${name}":`));
+
   return {
+    areListsWhole: Object.keys(LISTS).every(isListWhole),
     isIndexWhole: text.includes(`"pages":${JSON.stringify(pages)},`),
     head: {
-      version: readField(text, 'version'),
+      version,
       pages,
       counts: byMonth(/\d+/) as Record<string, number>,
       book: { ...lists, settings: fieldsOf(text, settingsSchema.shape) },

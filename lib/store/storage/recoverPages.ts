@@ -13,19 +13,20 @@ function readPage(id: string, text: string): RecoveredPage {
   const whole = parseOrNull(text);
   const rows = readRows(whole ? JSON.stringify(whole) : text);
 
-  // If a name is lost, the rest may have shifted. Each position then gets a stand-in of its own.
   const stored = readField(whole ? JSON.stringify(whole) : text, 'refs');
-  const highest = Math.max(0, ...rows.flatMap((row) => [Object(row)[2], Object(row)[3]]));
+  const positions: number[] = rows.flatMap((row) => [Object(row)[2], Object(row)[3]]);
+  // A position just past the end means that a name is lost, and the rest may have shifted.
   const isUsable =
     Array.isArray(stored) &&
     stored[0] === null &&
     stored.slice(1).every(isId) &&
-    highest < stored.length;
-  const refs = isUsable
-    ? stored
-    : Array.from({ length: Math.min(highest, MOST_REFS) + 1 }, (_, at) =>
-        at ? `${id.slice(0, 24)}-${at}` : null,
-      );
+    !positions.includes(stored.length);
+  const names: unknown[] = isUsable ? stored : [null];
+  // Each position with no name gets a stand-in of its own.
+  const refs = Array.from(
+    { length: Math.min(Math.max(0, ...positions), MOST_REFS) + 1 },
+    (_, at) => (at < names.length ? names[at] : `${id.slice(0, 24)}-${at}`),
+  );
 
   const skips = decodePage({ refs, rows }).filter((skip) => skip !== null);
   const month = skips[0] && monthOf(skips[0].occurredAt);

@@ -178,6 +178,9 @@ export function createStorageEngine(
   return {
     load: () => enqueue(load),
     save: (persisted: PersistedState) => enqueue(() => save(persisted)),
+    /** Whether another tab has saved since this one last read or wrote. */
+    isStale: () =>
+      enqueue(async () => disk !== null && (await storage.getItem(HEAD_KEY)) !== disk.head),
     /** Replaces whatever is stored, readable or not. Only for a user who has confirmed it. */
     overwrite: (persisted: PersistedState, intactPages: PageIndex = {}) =>
       enqueue(() => overwrite(persisted, intactPages)),

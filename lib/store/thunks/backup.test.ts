@@ -6,9 +6,10 @@ import { actionLists, expectSound, perform } from '@/test/actions';
 import { FAMILY, history, PRO, TODAY } from '@/test/samples';
 import { launch } from '@/test/storeKit';
 
-import { selectIsPro, selectTotals } from '../selectors';
+import { selectBackupNudgeCount, selectIsPro, selectTotals } from '../selectors';
 
-import { exportBackup, pickBackup } from './backup';
+import { exportBackup } from './backup';
+import { pickBackup } from './pickBackup';
 import { eraseAllData } from './replaceData';
 
 const sample = (name) => readFileSync(`test/cases/${name}`);
@@ -252,4 +253,21 @@ test('a file is refused if its own export could pass the size limit', async () =
   expect(await app.importFile(edited((file) => (file.records = records)))).toContain(
     'could pass 100 MB',
   );
+});
+
+test('an export holds what another tab has saved', async () => {
+  const stale = await launch({ platform: 'web', data: { skips: history(3) } });
+  await (await stale.relaunch()).record(480);
+  await stale.dispatch(exportBackup());
+  expect(JSON.parse(stale.world.shared[0].text).records).toHaveLength(4);
+});
+
+test('an export made while the clock was years ahead does not silence the reminder', async () => {
+  const app = await launch({
+    now: '2199-01-01T09:00:00',
+    data: { skips: history(30, { days: 90 }) },
+  });
+  await app.dispatch(exportBackup());
+  const next = await app.relaunch({ now: `${TODAY}T12:00:00` });
+  expect(next.select(selectBackupNudgeCount)).toBe(30);
 });

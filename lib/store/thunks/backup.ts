@@ -1,15 +1,13 @@
-import { readBackup, type BackupResult } from '@/lib/domain/backup/read';
 import { backupText } from '@/lib/domain/backup/write';
 import { dayOf, fileStamp, isWallTime, type Moment } from '@/lib/domain/days';
-import { LIMITS, type UserData } from '@/lib/domain/model';
+import type { UserData } from '@/lib/domain/model';
 
 import { deviceChanged } from '../deviceSlice';
 import type { Notice } from '../notices';
-import { selectLedger, selectUserData } from '../selectors';
-import { createTimeSlice } from '../timeSlice';
-import type { AppThunk } from '../types';
+import { selectUserData } from '../selectors';
 
 import { commit, type WriteThunk } from './commit';
+import { reloadPersistedState } from './lifecycle';
 import { track } from './track';
 
 type FileContents = { userData: UserData; extras?: object };
@@ -32,10 +30,16 @@ export const shareBackupFile =
 
 export const exportBackup =
   (notice?: Notice): WriteThunk =>
-  async (dispatch, getState, { persistence, clock }) => {
+  async (dispatch, getState, { persistence, storageEngine, clock }) => {
     const now = clock.now();
     // Queued, so that the file never holds a change that is then rolled back.
-    const read = () => persistence.enqueue(async () => ({ userData: selectUserData(getState()) }));
+    const read = () =>
+      persistence.enqueue(async () => {
+        // Storage that cannot be read is the best reason to export what is in memory.
+        if (await storageEngine.isStale().catch(() => false))
+          await dispatch(reloadPersistedState());
+        return { userData: selectUserData(getState()) };
+      });
     const error = await dispatch(shareBackupFile('backup', now, read));
     if (error) return error;
 
@@ -50,32 +54,3 @@ export const exportBackup =
 
 export const dismissBackupNudge = (): WriteThunk =>
   commit((_, now) => ({ event: deviceChanged({ nudgeDismissedOn: dayOf(now.wallTime) }) }));
-
-type Watcher = { onProgress?: (fraction: number) => void; signal?: AbortSignal };
-
-/** Null when the user picks nothing, or cancels. Changes no data. */
-export const pickBackup =
-  ({ onProgress, signal }: Watcher = {}): AppThunk<Promise<BackupResult | null>> =>
-  async (dispatch, getState, { openFiles }) => {
-    async function pickAndRead(): Promise<BackupResult | null> {
-      const file = await openFiles().pick();
-      if (!file) return null;
-      if (file.size > LIMITS.backupBytes) return { importError: { cause: 'tooLarge' } };
-
-      onProgress?.(0);
-      const steps = readBackup(await file.read(), selectLedger(getState()));
-      const pause = createTimeSlice();
-      while (!signal?.aborted) {
-        const step = steps.next();
-        if (step.done) return step.value;
-        if (await pause()) onProgress?.(step.value);
-      }
-      return null;
-    }
-
-    const result = await pickAndRead().catch((): BackupResult => ({
-      importError: { cause: 'unreadable' },
-    }));
-    if (result?.importError) dispatch(track('backup', { step: 'refused' }));
-    return result;
-  };

@@ -7,6 +7,7 @@ import { selectHomeChips, selectTotals } from '../selectors';
 import { editCategory, mergeCategory } from './categories';
 import { moveChip, removeChip, saveChip } from './chips';
 import { saveHeldItem } from './heldItems';
+import { eraseAllData } from './replaceData';
 import { deleteSkip, repeatSkip } from './skips';
 
 const times = (count, yen, fields) =>
@@ -103,4 +104,25 @@ test('a held item counts in no total until it is skipped, only once, and fifty i
   const skip = () => app.dispatch(repeatSkip({ ...item, note: item.name }, item.id));
   expect([await skip(), await skip()]).toEqual([null, 'gone']);
   expect(app.select(selectTotals).today).toBe(900);
+});
+
+test.each([
+  ['dismissing a chip', (app) => app.dispatch(removeChip(chips(app)[0]))],
+  ['a record that takes a chip’s place', (app) => app.record(500)],
+  ['deleting all', (app) => app.dispatch(eraseAllData())],
+])('Undo of %s puts every chip back where it was', async (_, change) => {
+  const app = await launch({
+    data: {
+      skips: [...times(2, 500), ...HABITS].map((skip, index) => ({
+        ...skip,
+        occurredAt: `2027-01-10T09:${10 + index}:00`,
+      })),
+    },
+  });
+  await app.dispatch(moveChip(chips(app)[3], 0));
+  const before = amounts(app);
+  await change(app);
+  expect(amounts(app)).not.toEqual(before);
+  await app.undo(app.toasts().at(-1).notice.kind);
+  expect(amounts(await app.relaunch())).toEqual(before);
 });

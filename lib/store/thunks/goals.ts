@@ -45,6 +45,6 @@ export const setGoalArchived = (id: string, archived: boolean): WriteThunk =>
 export const removeGoal = (id: string): WriteThunk =>
   commit((state, now) =>
     selectGoal(state, id)
-      ? { event: userDataActions.goalDeleted({ id, now }), notice: { kind: 'goalDeleted' } }
+      ? { event: userDataActions.goalDeleted({ id, now }), notice: { kind: 'goalDeleted', id } }
       : 'gone',
   );

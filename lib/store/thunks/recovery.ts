@@ -12,7 +12,10 @@ import { shareBackupFile } from './backup';
 import type { WriteThunk } from './commit';
 import { loadPersistedState } from './lifecycle';
 
-const countOf = ({ userData }: PersistedState) => summariseAll(userData.ledger).count;
+/** The name to pass where what is recovered is only counted, or only its settings are kept. */
+export const UNSEEN_STAND_IN = '?';
+
+export const recordCountOf = ({ userData }: PersistedState) => summariseAll(userData.ledger).count;
 
 /** All that is left: what storage holds or, if it failed under the open app, what memory does. */
 export const readRecovery =
@@ -20,7 +23,7 @@ export const readRecovery =
   async (_, getState, { storageEngine, clock, newId }) => {
     const found = await storageEngine.recover({ now: clock.now().instant, newId, standInName });
     const { persisted, session } = getState();
-    if (!session.hasLoaded || countOf(persisted) < countOf(found.state)) return found;
+    if (!session.hasLoaded || recordCountOf(persisted) < recordCountOf(found.state)) return found;
     return {
       state: { userData: persisted.userData, device: persisted.device },
       intactPages: {},
@@ -61,8 +64,10 @@ export const overwriteDamaged =
       }
     });
 
-export const repairData = (standInName: string): WriteThunk =>
-  overwriteDamaged(standInName, ({ state }) => ({
-    state,
-    notice: { kind: 'repaired', count: countOf(state) },
-  }));
+/** Storage is read again, and a read that fails this time must not cost records that the user was promised. */
+export const repairData = (standInName: string, promisedCount: number): WriteThunk =>
+  overwriteDamaged(standInName, ({ state }) => {
+    const count = recordCountOf(state);
+    if (count < promisedCount) throw new Error('Fewer records could be read');
+    return { state, notice: { kind: 'repaired', count } };
+  });

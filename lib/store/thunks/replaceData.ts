@@ -8,11 +8,8 @@ import { selectUserData } from '../selectors';
 import { userDataActions } from '../userDataSlice';
 
 import { commit, type WriteThunk } from './commit';
-import { overwriteDamaged } from './recovery';
+import { overwriteDamaged, UNSEEN_STAND_IN } from './recovery';
 import { track } from './track';
-
-// Only the settings are kept from what is recovered, so no stand-in is ever seen.
-const UNUSED_NAME = '?';
 
 type Replace = (
   old: UserData,
@@ -32,7 +29,7 @@ const replaceData =
             }),
             notice,
           }))
-        : overwriteDamaged(UNUSED_NAME, ({ state }, now) => {
+        : overwriteDamaged(UNSEEN_STAND_IN, ({ state }, now) => {
             const { userData, device } = replace(state.userData, now);
             return { state: { userData, device: { ...state.device, ...device } }, notice };
           }),

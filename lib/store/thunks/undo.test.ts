@@ -116,6 +116,7 @@ test('an empty export does not pass for a backup of the records that Undo brings
   await app.dispatch(exportBackup());
   await app.undo('erased');
   expect(app.select(selectBackupNudgeCount)).toBe(30);
+  expect(app.device().lastExportAt).toBeNull();
 });
 
 test('an Undo cannot wipe out what another tab has saved', async () => {
@@ -162,4 +163,21 @@ test('any change that offers Undo is undone to exactly what was there', async ()
     { numRuns: 40 },
   );
   expect(undoneKinds.size).toBeGreaterThanOrEqual(11);
+});
+
+test('undoing an edit keeps a move that was made since', async () => {
+  const skip = skipOn(TODAY, 4800);
+  const app = await launch({ data: { skips: [skip] } });
+  await app.dispatch(editSkip(refOf(skip), { ...skip, amountYen: 480, day: '2026-12-05' }));
+  await app.dispatch(moveRecords('cafe', new Set([skip.id]), 'snacks'));
+  await app.undo('edited');
+  expect((await app.relaunch()).skips()).toEqual([{ ...skip, categoryId: 'snacks' }]);
+});
+
+test('deleting an archived goal leaves one Undo, which brings it back', async () => {
+  const app = await launch({ data: { goals: [goalOf()] } });
+  await app.dispatch(setGoalArchived('trip', true));
+  await app.dispatch(removeGoal('trip'));
+  await undoOldest(app);
+  expect(app.userData().goals).toMatchObject([{ id: 'trip', status: 'archived' }]);
 });

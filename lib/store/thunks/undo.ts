@@ -38,10 +38,11 @@ export const undo =
             now,
             resolveCategoryId: (id) => selectLiveCategoryId(state, id),
           });
+          const { chipOrder, backedUpAt, lastExportAt } = before.device;
           // A backup made in between does not hold the records that come back.
           const device = replacesEverything(undone.notice)
-            ? { backedUpAt: before.device.backedUpAt }
-            : undefined;
+            ? { chipOrder, backedUpAt, lastExportAt }
+            : { chipOrder };
           return (
             limitError(userData, current) ?? {
               event: userDataActions.userDataReplaced({ userData, device, now }),
