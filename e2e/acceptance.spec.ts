@@ -6,6 +6,9 @@ import { goalOf, skipOn, TODAY } from '@/test/samples';
 
 import { expect, test } from './app';
 
+// The page must be able to come to the foreground, where Pro is checked.
+test.use({ holdsToasts: false });
+
 const OLD_AND_NEW = {
   skips: [skipOn('2026-10-20', 1000), skipOn('2026-10-21', 2000), skipOn(TODAY, 480)],
 };
@@ -171,7 +174,9 @@ test('12. offline', async ({ app, page, context }) => {
   await expect(app.one('paywall-active')).toBeVisible();
   await app.tap('back');
   await page.evaluate(() => document.fonts.ready);
+  await page.evaluate(() => addEventListener('offline', () => (window.hasHeard = true)));
   await context.setOffline(true);
+  await page.waitForFunction(() => window.hasHeard);
   // The store would now say no, if it were asked.
   await page.evaluate(() => {
     window.testStore.isPro = false;

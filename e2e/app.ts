@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
-import { seedStorage, tap } from '@/test/browser';
+import { aimAt, seedStorage, tap } from '@/test/browser';
 import { storedRows, TODAY } from '@/test/samples';
 import { serve } from '@/test/serve';
 
@@ -46,6 +46,29 @@ function drive(page, url) {
       await page.waitForTimeout(300);
       await page.mouse.up();
     },
+    /** Both clicks bear one time, as the test clock would stamp the second late on a busy machine. */
+    async doubleClick(locator) {
+      await page.evaluate(() => {
+        window.realTimeStamp = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+        Object.defineProperty(Event.prototype, 'timeStamp', { value: performance.now() });
+      });
+      await locator.dblclick({ delay: 20 });
+      await page.evaluate(
+        () => void Object.defineProperty(Event.prototype, 'timeStamp', window.realTimeStamp),
+      );
+    },
+    async hold(locator, untilShown) {
+      await aimAt(locator);
+      await page.mouse.down();
+      await app.shows(untilShown);
+      await page.mouse.up();
+    },
+    /** The browser's own Back. Not `page.goBack`, which would wait for a navigation that may be refused. */
+    async pressBack() {
+      const devtools = await page.context().newCDPSession(page);
+      const { entries, currentIndex } = await devtools.send('Page.getNavigationHistory');
+      await devtools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+    },
     async download(id) {
       const [download] = await Promise.all([page.waitForEvent('download'), app.tap(id)]);
       return download.path();
@@ -65,8 +88,19 @@ function drive(page, url) {
 /** Every test also fails on a console error, and on any request that is not for the app's own files. */
 export const test = base.extend({
   build: ['dist-preview', { option: true }],
+  /** No test should race a toast's five seconds. They stop while the page says that it is hidden. */
+  holdsToasts: [true, { option: true }],
 
-  app: async ({ page, build }, run) => {
+  app: async ({ page, build, holdsToasts }, run) => {
+    if (holdsToasts)
+      await page
+        .context()
+        .addInitScript(() =>
+          Object.defineProperty(document, 'visibilityState', {
+            value: 'hidden',
+            configurable: true,
+          }),
+        );
     const site = await serve(build);
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));

@@ -52,6 +52,9 @@ test('drag, then move with the buttons', async ({ app, page }) => {
   await app.go('/settings/categories');
   await app.tap('category-reorder', 'category-down-eating-out', 'category-up-subscription');
   await expect(page.getByLabel('Move up: Convenience store')).toBeDisabled();
+  await expect
+    .poll(async () => (await app.stored())['savings:head'])
+    .toMatch(/"id":"subscription".*"id":"cafe"/);
   await expectOrder(app, ['Convenience store', 'Eating out', 'Subscription', 'Café']);
 });
 

@@ -1,4 +1,4 @@
-import { PRO } from '@/test/samples';
+import { PRO, skipOn, TODAY } from '@/test/samples';
 
 import { expect, test } from './app';
 
@@ -42,4 +42,33 @@ test('a refused Save brings its reason into view, past the icon picker', async (
   await expect(app.one('category-name')).not.toBeInViewport();
   await app.tap('category-save');
   await expect(app.one('category-error')).toBeInViewport({ ratio: 1 });
+});
+
+test('the browser’s Back closes a dialog, and only the dialog', async ({ app, page }) => {
+  await app.open('/settings/categories');
+  await app.tap('category-row-cafe', 'colour-red', 'category-delete');
+  await app.shows({ dialog: /Café/ });
+  await app.pressBack();
+  await app.shows({ dialog: [] });
+  await expect(page).toHaveURL(/category\?id=cafe/);
+  await expect(app.one('colour-red')).toBeChecked();
+});
+
+test('Back from a page over ticked records leaves them ticked', async ({ app, page }) => {
+  await app.open('/category/cafe', { skips: [skipOn('2026-01-01'), skipOn(TODAY)] });
+  await app.tap('category-select', 'category-row', 'category-locked');
+  await expect(page).toHaveURL(/paywall/);
+  await app.pressBack();
+  await app.shows({ 'paywall-buy': [], 'category-selected': /^1 record/ });
+});
+
+test('digits typed after a pick from the calendar go to the pad', async ({ app, page }) => {
+  await app.open('/record');
+  // Playwright cannot reach into the browser's calendar.
+  await page.evaluate(() => void (HTMLInputElement.prototype.showPicker = () => {}));
+  await app.tap('record-date');
+  await app.one('record-date').fill('2027-01-10');
+  await page.keyboard.type('480');
+  await page.keyboard.press('Enter');
+  await app.shows({ 'latest-row': /Jan 10.*¥480/ });
 });

@@ -4,6 +4,9 @@ import { PRO, skipOn } from '@/test/samples';
 
 import { expect, test } from './app';
 
+// The page must be able to come to the foreground, where Pro is checked.
+test.use({ holdsToasts: false });
+
 test('cancelled, pending and failed purchases each say the right thing', async ({ app, page }) => {
   await app.open('/paywall');
   // The check after launch must not take a call that is meant for a purchase.

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import { chipKey, type RepeatChip } from '@/lib/domain/chips';
 import type { Day, Month } from '@/lib/domain/days';
@@ -21,12 +22,16 @@ export const openPaywall = () => router.navigate('/paywall');
 export const openBackup = () => router.navigate('/settings/backup');
 export const openBlankRecord = () => router.navigate('/record');
 
-export const openRecord = (params: {
+export function openRecord(params: {
   amount?: number;
   category?: string;
   goal?: string;
   day?: Day;
-}) => router.navigate({ pathname: '/record', params: escaped(params) });
+}) {
+  // The page stays under the sheet, and so would the keyboard of its field, over the pad.
+  Keyboard.dismiss();
+  router.navigate({ pathname: '/record', params: escaped(params) });
+}
 
 export const openSkip = (skip: Skip) =>
   router.navigate({ pathname: '/record', params: escaped(refOf(skip)) });

@@ -50,14 +50,19 @@ export function shows(texts) {
   for (const [id, text] of Object.entries(texts)) expect(one(id)).toHaveTextContent(text);
 }
 
-export async function resumeAt(now) {
-  jest.setSystemTime(new Date(now));
+export async function setAppState(state) {
+  AppState.currentState = state;
   act(() =>
     AppState.addEventListener.mock.calls.forEach(
-      ([event, listener]) => event === 'change' && listener('active'),
+      ([event, listener]) => event === 'change' && listener(state),
     ),
   );
   await wait();
+}
+
+export async function resumeAt(now) {
+  jest.setSystemTime(new Date(now));
+  await setAppState('active');
 }
 
 /** Taps one spot in quick succession, with each of these controls under the finger in turn. */

@@ -7,6 +7,7 @@ import { formatYen } from '@/lib/domain/money';
 import { formatDate } from '@/lib/i18n/dates';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 
+import { MyriadReading } from './MyriadReading';
 import { ResultPanel } from './ResultPanel';
 
 /** What a goal's deadline needs or, with none to meet, what is left. */
@@ -22,7 +23,8 @@ export function GoalResult({ goal, monthly }: { goal: Goal; monthly: CalculatorI
     : isOverdue
       ? t('goals.overdue', { day })
       : t('goals.leftNoDeadline');
-  const figure = formatYen(needed?.yen ?? leftYen);
+  const yen = needed?.yen ?? leftYen;
+  const figure = formatYen(yen);
 
   return (
     <ResultPanel spoken={`${caption} ${figure}`}>
@@ -31,7 +33,9 @@ export function GoalResult({ goal, monthly }: { goal: Goal; monthly: CalculatorI
         figure={figure}
         unit={needed ? t(`calculator.every.${needed.per}`) : t('goals.left')}
         testID={needed ? 'target-monthly' : undefined}
-      />
+      >
+        <MyriadReading yen={yen} />
+      </HeroAmount>
       {statusText && (
         <Text
           testID="target-status"

@@ -7,16 +7,16 @@ import type { Calculator } from '@/hooks/useCalculator';
 import { TIMES_A_YEAR } from '@/lib/domain/growth';
 import { formatYen } from '@/lib/domain/money';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { myriadReading } from '@/lib/i18n/yenText';
 import { GUTTER } from '@/lib/theme/tokens';
 
+import { MyriadReading } from './MyriadReading';
 import { ResultPanel } from './ResultPanel';
 
 const NO_FIGURE = '—';
 
 /** Keeps one height with or without a result, so that the field being typed in never jumps. */
 export function GrowthResult({ calculator: { choices, plan, curve } }: { calculator: Calculator }) {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const end = curve?.at(-1);
   const isTarget = choices.mode === 'target';
   const yen = plan && end && (isTarget ? plan.yearlyYen / TIMES_A_YEAR.monthly : end.totalYen);
@@ -34,17 +34,7 @@ export function GrowthResult({ calculator: { choices, plan, curve } }: { calcula
         color={yen ? 'money' : 'muted'}
         testID={yen ? (isTarget ? 'target-monthly' : 'calc-result') : undefined}
       >
-        {language === 'ja' && (
-          <Text
-            testID="calc-reading"
-            variant="bodySmall"
-            color="muted"
-            maxFontSizeMultiplier={1.2}
-            style={styles.reading}
-          >
-            {myriadReading(yen ?? 0)}
-          </Text>
-        )}
+        <MyriadReading yen={yen ?? 0} />
       </HeroAmount>
       <View style={styles.parts}>
         {end && (
@@ -76,7 +66,6 @@ function Part({ label, yen, testID }: { label: string; yen: number; testID: stri
 }
 
 const styles = StyleSheet.create({
-  reading: { minHeight: 19, marginTop: -4 },
   parts: {
     minHeight: 20,
     flexDirection: 'row',

@@ -10,7 +10,7 @@ import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
 import { topGoal } from '@/lib/domain/goals';
 import { AMOUNT_RULE, TIMES_A_YEAR, type Frequency } from '@/lib/domain/growth';
 import { groupDigits } from '@/lib/domain/money';
-import { roughSpan } from '@/lib/domain/pace';
+import { priceInOwnTerms } from '@/lib/domain/ownTerms';
 import { parseNumber } from '@/lib/domain/parseNumber';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectGoals, selectPace, selectTypicalSkip } from '@/lib/store/selectors';
@@ -24,24 +24,21 @@ function useOwnTerms(yen: number): string[] {
   const { rate } = useAppSelector(selectPace);
   const goal = useAppSelector((state) => topGoal(selectGoals(state)));
 
-  const terms = [];
-  const skipCount = typical ? Math.round(yen / typical.yen) : 0;
-  if (typical && skipCount >= 1)
-    terms.push(
+  const { skipCount, span, percent } = priceInOwnTerms(yen, {
+    skipYen: typical?.yen,
+    rate,
+    targetYen: goal?.targetYen,
+  });
+  return [
+    typical &&
+      skipCount &&
       t('calculator.asSkips', {
         count: skipCount,
         category: getCategoryDisplay(typical.categoryId).name,
       }),
-    );
-  const days = rate ? (yen * rate.days) / rate.yen : 0;
-  if (days >= 1) {
-    const { unit, count } = roughSpan(days);
-    terms.push(t('calculator.asTime', { time: t(`common.${unit}`, { count }) }));
-  }
-  const percent = goal ? Math.round((yen * 100) / goal.targetYen) : 0;
-  if (goal && percent >= 1)
-    terms.push(t('calculator.asGoal', { percent: groupDigits(percent), goal: goal.name }));
-  return terms;
+    span && t('calculator.asTime', { time: t(`common.${span.unit}`, { count: span.count }) }),
+    goal && percent && t('calculator.asGoal', { percent: groupDigits(percent), goal: goal.name }),
+  ].filter((term) => typeof term === 'string');
 }
 
 export function PurchaseDecision({

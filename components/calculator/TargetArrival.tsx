@@ -9,7 +9,8 @@ import { monthOf, shiftMonth } from '@/lib/domain/days';
 import { monthsToReach, TIMES_A_YEAR, YEARS_RULE } from '@/lib/domain/growth';
 import type { Goal } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
-import { asSkips, monthlyRate, monthlyYenOf, type DailyRate } from '@/lib/domain/pace';
+import { asSkips, skipsToCover } from '@/lib/domain/ownTerms';
+import { monthlyRate, monthlyYenOf, type DailyRate } from '@/lib/domain/pace';
 import { formatDate } from '@/lib/i18n/dates';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectPace, selectToday, selectTypicalSkip } from '@/lib/store/selectors';
@@ -24,7 +25,7 @@ function InSkips({ needed }: { needed: DailyRate | number }) {
   if (!typical) return null;
   const { period, count } =
     typeof needed === 'number'
-      ? { period: 'all' as const, count: Math.ceil(needed / typical.yen) }
+      ? { period: 'all' as const, count: skipsToCover(needed, typical.yen) }
       : asSkips(needed, typical.yen);
   return (
     <Text testID="target-skips" color="muted" centered>

@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { Keyboard } from 'react-native';
 
 import { shiftDay } from '@/lib/domain/days';
 import { all, one, openApp, settle, shows, tap, type } from '@/test/phone';
@@ -114,4 +115,24 @@ test('editing an item that is due promises no day in the past', async () => {
   await type('later-amount', '800');
   await tap('later-save');
   shows({ toast: /It is waiting on Home/ });
+});
+
+test('a price just short of a goal is not called all of it', async () => {
+  await openApp('/calculator', { goals: [goalOf({ name: 'Okinawa', targetYen: 10_000 })] });
+  await type('calc-amount', '9960');
+  shows({ 'calc-terms': 'That price is 99% of Okinawa' });
+});
+
+test('the keyboard is put away before the sheet opens under it', async () => {
+  await openApp('/calculator');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await tap('calc-record');
+  expect(dismiss).toHaveBeenCalledTimes(1);
+  shows({ 'record-amount': '¥500' });
+});
+
+test('in Japanese, what a goal needs is also read in 万', async () => {
+  await openApp('/goal/trip', { language: 'ja', goals: [goalOf({ targetYen: 120_000 })] });
+  await tap('goal-outlook');
+  shows({ 'calc-reading': /12万円/ });
 });

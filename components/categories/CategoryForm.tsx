@@ -43,12 +43,14 @@ export function CategoryForm({ id }: { id?: string }) {
   const [refused, setRefused] = useState(false);
   const isRenamed = draft.name.trim() !== shownName;
 
-  const save = () =>
-    submit(
+  function save() {
+    setRefused(false);
+    return submit(
       stored
         ? editCategory(stored.id, { ...draft, name: isRenamed ? draft.name : undefined })
         : addCategory(draft),
     );
+  }
   const mustStay = stored !== undefined && isLastVisible(categories, stored.id);
   const isAboutName = error?.startsWith('name');
   const icon = isPro ? draft.iconKey : stored ? displayedIcon(stored, isPro) : GENERIC_ICON;

@@ -51,7 +51,7 @@ export function CategoryTrend({ categoryId, color, initialMonth }: Props) {
       <Card padded style={styles.card}>
         <BarChart
           testID="category-chart"
-          bars={twelveMonthBars(ledger, today, categoryId)}
+          bars={twelveMonthBars(ledger, today, categoryId, initialMonth)}
           color={color}
           selectedKey={month}
           nameOf={dates.short}

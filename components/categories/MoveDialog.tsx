@@ -53,17 +53,25 @@ export function MoveDialog({
   // Read once, so that the preview holds still while the move is saved.
   const [{ yen, count }] = useState(tally);
   const [intoId, setIntoId] = useState(fixedIntoId ?? null);
-  const [added, setAdded] = useState<CategoryFields | null>(null);
+  const [draft, setDraft] = useState<CategoryFields | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
+  const added = isAdding ? draft : null;
   const targetName = added ? added.name.trim() : intoId && getCategoryDisplay(intoId).name;
 
   function describeNew(changes: Partial<CategoryFields>) {
-    setAdded((old) => ({
+    setIsAdding(true);
+    setDraft((old) => ({
       name: '',
       iconKey: GENERIC_ICON,
       colorKey: leastUsedColor(categories),
       ...old,
       ...changes,
     }));
+    clearError();
+  }
+
+  function showList() {
+    setIsAdding(false);
     clearError();
   }
 
@@ -75,6 +83,7 @@ export function MoveDialog({
   return (
     <ConfirmDialog
       {...dialog}
+      {...(isAdding && { cancelLabel: t('common.back'), onCancel: showList })}
       confirm={{ ...confirm, disabled: !targetName, loading: busy, onPress: save }}
       outcome={
         <>

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { SkipListPage } from '@/components/skips/SkipListPage';
 import { Button } from '@/components/ui/Button';
@@ -8,13 +8,13 @@ import { layout } from '@/components/ui/layout';
 import { PageFooter } from '@/components/ui/PageFooter';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/store';
+import { useBackAction } from '@/hooks/useBackAction';
 import { ALL_DAYS } from '@/lib/domain/days';
 import { latestSkips } from '@/lib/domain/listing';
 import type { Skip } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
 import { summariseRange, tallyIn } from '@/lib/domain/totals';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { holdBrowserBack } from '@/lib/platform/browserBack';
 import { selectHistoryStart, selectLedger } from '@/lib/store/selectors';
 import { moveRecords } from '@/lib/store/thunks/categories';
 
@@ -38,14 +38,7 @@ export function RecordSelection({ categoryId, onClose }: Props) {
     yen: [...selected.values()].reduce((sum, yen) => sum + yen, 0),
   };
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return holdBrowserBack(onClose);
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
+  useBackAction(onClose);
 
   const toggle = ({ id, amountYen }: Skip) =>
     setSelected((old) => {

@@ -1,5 +1,8 @@
 import { router } from 'expo-router';
 
+import { Card } from '@/components/ui/Card';
+import { IconAvatar } from '@/components/ui/Icon';
+import { ListItem } from '@/components/ui/ListItem';
 import { Section } from '@/components/ui/Section';
 import { useDeferredLedger } from '@/hooks/useDeferredLedger';
 import { rankCategories } from '@/lib/domain/breakdown';
@@ -8,11 +11,24 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 
 import { CategoryRanking } from './CategoryRanking';
 
-/** One category alone would only repeat the total. */
+const openBreakdown = () => router.navigate('/categories');
+
+/** One category alone would only repeat the total, so it gets just the way to its page. */
 export function TopCategories() {
   const { t } = useTranslation();
   const { shares } = rankCategories(useDeferredLedger(), ALL_DAYS);
-  if (shares.length < 2) return null;
+  if (shares.length === 0) return null;
+  if (shares.length === 1)
+    return (
+      <Card>
+        <ListItem
+          testID="insight-open"
+          left={<IconAvatar name="chart-donut" />}
+          title={t('breakdown.title')}
+          onPress={openBreakdown}
+        />
+      </Card>
+    );
   return (
     <Section
       title={t('breakdown.top')}
@@ -20,7 +36,7 @@ export function TopCategories() {
         {
           label: t('breakdown.title'),
           testID: 'insight-open',
-          onPress: () => router.navigate('/categories'),
+          onPress: openBreakdown,
         },
       ]}
     >

@@ -141,3 +141,30 @@ test('History filtered to a category records to it', async () => {
   await tap('filter-cafe', 'history-record-open', 'pad-5', 'record-save');
   shows({ 'history-total': '¥485' });
 });
+
+test('with every record in one category, Home still leads to its page', async () => {
+  await openApp('/', { skips: [other(TODAY, 900)] });
+  expect(all('top-other')).toHaveLength(0);
+  await tap('insight-open', 'share-other');
+  shows({ 'category-total': '¥900' });
+});
+
+test('leaving a new category in Move goes back to the list, and keeps the name', async () => {
+  await openApp('/category/other', { skips: [other(TODAY, 900)] });
+  await tap('category-select', 'category-row', 'category-move', 'category-new');
+  await type('category-name', 'Tax');
+  await tap('question-cancel', 'replace-with-snacks');
+  shows({ 'merge-preview': /to Snacks$/ });
+  await tap('category-new');
+  shows({ 'merge-preview': /to Tax$/ });
+});
+
+test('a category opened on an old month has that month among its bars', async () => {
+  await openApp('/category/cafe?month=2025-03', {
+    skips: [skipOn('2025-02-05', 200), skipOn('2025-03-05', 700)],
+  });
+  shows({ 'trend-month': 'March 2025¥700 · 1 skip' });
+  for (const actionName of ['decrement', 'activate'])
+    fireEvent(one('category-chart'), 'accessibilityAction', { nativeEvent: { actionName } });
+  shows({ 'trend-month': 'February 2025¥200 · 1 skip' });
+});

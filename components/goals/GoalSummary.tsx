@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { openGoal } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/store';
+import { hasPassed } from '@/lib/domain/goalOutlook';
 import { goalTitle, progressOf, takesNewRecords } from '@/lib/domain/goals';
 import type { Goal } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
@@ -20,7 +21,7 @@ export function GoalProgressView({ goal, name }: { goal: Goal; name: string }) {
   const { t } = useTranslation();
   const { savedYen, leftYen, percent } = progressOf(goal, useAppSelector(selectLedger));
   const today = useAppSelector(selectToday);
-  const isOverdue = goal.status === 'active' && goal.deadline !== null && goal.deadline < today;
+  const isOverdue = goal.status === 'active' && hasPassed(goal.deadline, today);
   const facts = [
     goal.deadline &&
       t(isOverdue ? 'goals.overdue' : 'goals.due', {

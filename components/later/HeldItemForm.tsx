@@ -11,9 +11,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useAppSelector } from '@/hooks/store';
-import { useDateText } from '@/hooks/useDateText';
 import { useForm } from '@/hooks/useForm';
-import { preselectedCategoryId } from '@/lib/domain/categories';
+import { preselectedCategoryId, selectableCategories } from '@/lib/domain/categories';
 import { shiftDay } from '@/lib/domain/days';
 import { AMOUNT_RULE } from '@/lib/domain/growth';
 import { DEFAULT_WAIT, WAIT_DAYS, type WaitDays } from '@/lib/domain/heldItems';
@@ -25,10 +24,12 @@ import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectCategories, selectHeldItem, selectToday } from '@/lib/store/selectors';
 import { saveHeldItem } from '@/lib/store/thunks/heldItems';
 
+import { useDueText } from './useDueText';
+
 /** Edits the held item with this id, or holds a new one. */
 export function HeldItemForm({ id, amount = '' }: { id?: string; amount?: string }) {
   const { t } = useTranslation();
-  const dates = useDateText();
+  const dueText = useDueText();
   const today = useAppSelector(selectToday);
   const categories = useAppSelector(selectCategories);
   const stored = useAppSelector((state) => selectHeldItem(state, id));
@@ -84,9 +85,7 @@ export function HeldItemForm({ id, amount = '' }: { id?: string; amount?: string
           errorId="later-error"
           onChangeText={(text) => change({ amount: text })}
         />
-        <FieldGroup
-          label={dueOn <= today ? t('later.due') : t('later.askOn', { day: dates.short(dueOn) })}
-        >
+        <FieldGroup label={dueText(dueOn)}>
           <SegmentedControl
             name="later-wait"
             label={t('later.wait')}
@@ -100,9 +99,7 @@ export function HeldItemForm({ id, amount = '' }: { id?: string; amount?: string
           <View role="radiogroup" aria-label={t('later.category')} style={layout.wrap}>
             <CategoryOptions
               name="category-chip"
-              categories={categories.filter(
-                (each) => !each.hidden || each.id === initial.categoryId,
-              )}
+              categories={selectableCategories(categories, initial.categoryId)}
               selectedId={draft.categoryId}
               onSelect={(categoryId) => change({ categoryId })}
             />

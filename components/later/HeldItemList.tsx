@@ -8,22 +8,22 @@ import { Section } from '@/components/ui/Section';
 import { openHeldItem } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
-import { useDateText } from '@/hooks/useDateText';
 import { soonestFirst } from '@/lib/domain/heldItems';
 import { formatYen } from '@/lib/domain/money';
 import { useTranslation } from '@/lib/i18n/useTranslation';
-import { selectToday, selectUserData } from '@/lib/store/selectors';
+import { selectUserData } from '@/lib/store/selectors';
 import { withErrorToast } from '@/lib/store/thunks/commit';
 import { removeHeldItem } from '@/lib/store/thunks/heldItems';
 import { usePalette } from '@/lib/theme/usePalette';
 
+import { useDueText } from './useDueText';
+
 export function HeldItemList() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const dates = useDateText();
+  const dueText = useDueText();
   const { muted } = usePalette();
   const getCategoryDisplay = useCategoryDisplay();
-  const today = useAppSelector(selectToday);
   const items = soonestFirst(useAppSelector((state) => selectUserData(state).heldItems));
   if (items.length === 0) return null;
 
@@ -40,7 +40,7 @@ export function HeldItemList() {
                 left={<IconAvatar name={category.icon} color={category.color} />}
                 right={null}
                 title={title}
-                description={`${formatYen(amountYen)} · ${dueOn <= today ? t('later.due') : t('later.askOn', { day: dates.short(dueOn) })}`}
+                description={`${formatYen(amountYen)} · ${dueText(dueOn)}`}
                 onPress={() => openHeldItem({ id })}
                 style={styles.item}
               />

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { useAppSelector } from '@/hooks/store';
 import { useCategoryDisplay } from '@/hooks/useCategoryDisplay';
+import { selectableCategories } from '@/lib/domain/categories';
 import { useTranslation } from '@/lib/i18n/useTranslation';
 import { selectCategories } from '@/lib/store/selectors';
 import type { IconName } from '@/lib/theme/iconSet';
@@ -65,9 +66,7 @@ export const CategoryGrid = memo(function CategoryGrid({
   const { t } = useTranslation();
   const { muted } = usePalette();
   const getCategoryDisplay = useCategoryDisplay();
-  const categories = useAppSelector(selectCategories).filter(
-    ({ id, hidden }) => !hidden || id === keptId,
-  );
+  const categories = selectableCategories(useAppSelector(selectCategories), keptId);
   // Measuring slows the sheet's opening, and two rows of the usual size always fit.
   const { fontScale, height } = useWindowDimensions();
   const mayScroll = categories.length >= 8 || fontScale > 1 || height < 640;

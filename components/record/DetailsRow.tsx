@@ -18,6 +18,8 @@ export type Panel = 'pad' | 'note' | 'goal' | 'category';
 type Props = DayChoiceProps & {
   noteOnly: boolean;
   goalId: string | null;
+  /** The goal that an edited record has, which is offered even when archived. */
+  keptGoalId?: string | null;
   note: string | null;
   panel: Panel;
   onPanel: (panel: Panel) => void;
@@ -27,6 +29,7 @@ type Props = DayChoiceProps & {
 export const DetailsRow = memo(function DetailsRow({
   noteOnly,
   goalId,
+  keptGoalId,
   note,
   panel,
   onPanel,
@@ -35,17 +38,16 @@ export const DetailsRow = memo(function DetailsRow({
   const { t } = useTranslation();
   const { line } = usePalette();
   const goal = useAppSelector((state) => selectGoal(state, goalId));
-  const hasGoals = useAppSelector(
-    (state) => selectableGoals(selectGoals(state), goalId).length > 0,
-  );
+  const goals = selectableGoals(useAppSelector(selectGoals), keptGoalId);
   const goalLabel = goal ? goalTitle(goal) : t('record.goal');
   const isNarrow = useColumnWidth() < 340;
+  const isKnownByEmoji = goals.filter(({ emoji }) => emoji === goal?.emoji).length === 1;
   const toggle = (wanted: Panel) => onPanel(panel === wanted ? 'pad' : wanted);
 
   return (
     <View style={[styles.row, { borderColor: line }]}>
       {!noteOnly && <DayChoice {...day} />}
-      {!noteOnly && hasGoals && (
+      {!noteOnly && goals.length > 0 && (
         <Touchable
           testID="record-goal"
           aria-label={goalLabel}
@@ -53,7 +55,7 @@ export const DetailsRow = memo(function DetailsRow({
           onPress={() => toggle('goal')}
           style={styles.item}
         >
-          <QuietLabel label={goal?.emoji && isNarrow ? goal.emoji : goalLabel} />
+          <QuietLabel label={goal?.emoji && isNarrow && isKnownByEmoji ? goal.emoji : goalLabel} />
         </Touchable>
       )}
       <Touchable

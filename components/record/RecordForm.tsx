@@ -65,8 +65,10 @@ export function RecordForm({ params, onDirtyChange, onDone }: Props) {
 
   function saveWith(thunk: WriteThunk, previous?: Skip) {
     const isAsked = isFavorite && !previous;
-    if (canSave)
-      confirmThen({ ...fields, previous, isFavorite: isAsked }, () => submit(thunk, onDone));
+    if (!canSave) return;
+    // A hint would hide the reason, should the save fail.
+    if (draft.hint) change({ hint: null });
+    confirmThen({ ...fields, previous, isFavorite: isAsked }, () => submit(thunk, onDone));
   }
 
   function save() {
@@ -76,10 +78,10 @@ export function RecordForm({ params, onDirtyChange, onDone }: Props) {
   }
 
   function togglePin() {
-    if (pinned !== undefined) change({ pinned: undefined });
-    else if (!isFavorite && favorites.length >= LIMITS.favorites)
-      change({ hint: 'tooManyFavorites' });
-    else change({ pinned: !isFavorite });
+    const isOn = !(pinned ?? isFavorite);
+    if (isOn === isFavorite) change({ pinned: undefined });
+    else if (isOn && favorites.length >= LIMITS.favorites) change({ hint: 'tooManyFavorites' });
+    else change({ pinned: isOn });
   }
 
   const reason = draft.hint ?? blocker;
@@ -131,6 +133,7 @@ export function RecordForm({ params, onDirtyChange, onDone }: Props) {
             isDayRefused={draft.isDayRefused}
             storedAt={skip?.occurredAt}
             goalId={goalId}
+            keptGoalId={skip?.goalId}
             note={panel === 'note' ? null : fields.note}
             panel={panel}
             onChange={change}

@@ -13,6 +13,7 @@ import {
   tapAt,
   type,
   wait,
+  setAppState,
 } from '@/test/phone';
 import { goalOf, PRO, skipOn, TODAY, withOwnCategories } from '@/test/samples';
 
@@ -228,4 +229,39 @@ describe('an Undo', () => {
     await settle();
     shows({ 'latest-row': /Café/ });
   });
+});
+
+test('an Undo’s seconds stop while another app is in front', async () => {
+  await openApp('/record?amount=480');
+  await tap('record-save');
+  await wait(3000);
+  await setAppState('background');
+  await wait(60_000);
+  await setAppState('active');
+  shows({ 'toast-undo': 'Undo' });
+  await wait(2000);
+  expect(all('toast')).toHaveLength(0);
+});
+
+test('a hint gives way to the reason that a save failed', async () => {
+  const storage = await openApp('/record');
+  await tap('pad-4', 'pad-00', 'pad-00', 'pad-00', 'pad-1');
+  shows({ 'record-error': /up to ¥9,999,999/ });
+  storage.faultAt = () => 'fail';
+  await tap('record-save', 'record-confirm');
+  shows({ 'record-error': /Couldn't save/ });
+});
+
+test('the pin answers every tap, also after the amount has changed', async () => {
+  const favorites = [{ id: 'tea', amountYen: 300, categoryId: 'cafe', note: null }];
+  await openApp('/record?like=tea', { favorites });
+  await tap('record-pin', 'pad-5', 'record-pin');
+  expect(one('record-pin')).toBeChecked();
+});
+
+test('a record taken off its archived goal can be put back before saving', async () => {
+  const skip = skipOn(TODAY, 480, { goalId: 'trip' });
+  await openApp('/history', { skips: [skip], goals: [goalOf({ status: 'archived' })] });
+  await tap('history-row', 'record-goal', 'goal-chip-none', 'record-goal', 'goal-chip-trip');
+  shows({ 'record-goal': /Trip to Kyoto/ });
 });

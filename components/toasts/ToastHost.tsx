@@ -6,6 +6,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 import { useIsDialogOpen } from '@/components/ui/DialogHost';
 import { useAppSelector } from '@/hooks/store';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { selectHomeChips, selectToasts } from '@/lib/store/selectors';
 import { FAB_CLEARANCE, GAP, TAB_BAR_HEIGHT } from '@/lib/theme/tokens';
 
@@ -29,6 +30,7 @@ const Overlay = ({ children }: { children: ReactNode }) =>
 export function ToastHost() {
   const toasts = useAppSelector(selectToasts);
   const pathname = usePathname();
+  const isForeground = useIsForeground();
   const insets = useSafeAreaInsets();
   const [focusedId, setFocusedId] = useState<number | null>(null);
   // On a short Home, Undo would appear over the repeat chip that was just tapped.
@@ -65,7 +67,7 @@ export function ToastHost() {
         <ToastLifetime
           key={toast.id}
           toast={toast}
-          isRunning={inView.includes(toast) && toast.id !== focusedId}
+          isRunning={isForeground && inView.includes(toast) && toast.id !== focusedId}
         />
       ))}
       {/* An overlay is topmost only when it is added, so a phone adds one for each page. */}

@@ -3,6 +3,7 @@ import { deletedCategoryName, useCategoryDisplay } from '@/hooks/useCategoryDisp
 import { useDateText } from '@/hooks/useDateText';
 import { monthOf } from '@/lib/domain/days';
 import { goalTitle, progressOf } from '@/lib/domain/goals';
+import { isDue } from '@/lib/domain/heldItems';
 import type { Skip } from '@/lib/domain/model';
 import { formatYen } from '@/lib/domain/money';
 import { tallyOn } from '@/lib/domain/totals';
@@ -63,7 +64,7 @@ export function useToastText({ notice, badges, reachedGoalId }: Toast): ToastTex
       case 'goalFilled':
         return { title: t(`toast.${notice.kind}`, { count: notice.count }) };
       case 'held':
-        if (notice.dueOn <= today) return { title: t('toast.heldDue') };
+        if (isDue(notice.dueOn, today)) return { title: t('toast.heldDue') };
         return { title: t('toast.held', { day: dates.short(notice.dueOn) }) };
       case 'error':
         return { title: t(`error.${notice.error}`) };

@@ -1,4 +1,4 @@
-import { useEffect, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ComponentProps, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -10,6 +10,7 @@ import {
 import { Modal, Portal } from 'react-native-paper';
 
 import { useTranslation } from '@/lib/i18n/useTranslation';
+import { holdBrowserBack } from '@/lib/platform/browserBack';
 import { HardwareKeys } from '@/lib/platform/HardwareKeys';
 import { FLOATING_SHADOW, GAP, GUTTER } from '@/lib/theme/tokens';
 
@@ -45,6 +46,8 @@ export function ConfirmDialog({
   const cancel = () => confirm.loading || onCancel();
   useCountedAsOpen();
   useEffect(() => Keyboard.dismiss(), []);
+  const onBack = useEffectEvent(cancel);
+  useEffect(() => holdBrowserBack(() => onBack()), []);
 
   return (
     <Portal>

@@ -38,11 +38,20 @@ export function periodBars(ledger: Ledger, today: Day, period: ChartPeriod): Bar
   return keys.map((key) => ({ key, ...tallyOn(ledger, key) }));
 }
 
-export const twelveMonthBars = (ledger: Ledger, today: Day, categoryId: string): Bar[] =>
-  monthsBetween(shiftMonth(monthOf(today), -11), monthOf(today)).map((key) => ({
+/** The latest twelve months or, if `including` is older than those, the twelve around it. */
+export function twelveMonthBars(
+  ledger: Ledger,
+  today: Day,
+  categoryId: string,
+  including = monthOf(today),
+): Bar[] {
+  const isRecent = including >= shiftMonth(monthOf(today), -11);
+  const last = isRecent ? monthOf(today) : shiftMonth(including, 6);
+  return monthsBetween(shiftMonth(last, -11), last).map((key) => ({
     key,
     ...tallyOn(ledger, key, { categoryId }),
   }));
+}
 
 /** A round top for a value scale, whose half is round too. */
 export function scaleTop(largestYen: number): number {

@@ -60,6 +60,10 @@ export const displayedIcon = (category: Category, isPro: boolean): IconKey =>
 export const visibleCategories = (categories: Category[]) =>
   categories.filter(({ hidden }) => !hidden);
 
+/** The categories that a form offers. `keptId` is the one that it opened on, hidden or not. */
+export const selectableCategories = (categories: Category[], keptId: string): Category[] =>
+  categories.filter(({ id, hidden }) => !hidden || id === keptId);
+
 /** The wanted category if it is visible, else the first visible one. */
 export function preselectedCategoryId(categories: Category[], wantedId: string): string {
   const visible = visibleCategories(categories);

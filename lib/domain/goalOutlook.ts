@@ -15,6 +15,9 @@ export type GoalOutlook = {
   daysLate: number | null;
 };
 
+export const hasPassed = (deadline: Day | null, today: Day): boolean =>
+  deadline !== null && deadline < today;
+
 /** A goal earns no growth, as on the Goals tab. */
 export function goalOutlook(
   leftYen: number,
@@ -25,7 +28,7 @@ export function goalOutlook(
   const daysToArrive = rate && Math.ceil((leftYen * rate.days) / rate.yen);
   const arrival =
     daysToArrive !== null && daysToArrive <= LONGEST_DAYS ? shiftDay(today, daysToArrive) : null;
-  const isOverdue = deadline !== null && deadline < today;
+  const isOverdue = hasPassed(deadline, today);
   if (!deadline || isOverdue) return { needed: null, isOverdue, arrival, daysLate: null };
 
   const daysToGo = daysApart(today, deadline);

@@ -8,5 +8,7 @@ export const DEFAULT_WAIT: WaitDays = 3;
 export const soonestFirst = (items: HeldItem[]): HeldItem[] =>
   [...items].sort((a, b) => daysApart(b.dueOn, a.dueOn));
 
+export const isDue = (dueOn: Day, today: Day): boolean => dueOn <= today;
+
 export const dueItems = (items: HeldItem[], today: Day): HeldItem[] =>
-  soonestFirst(items).filter(({ dueOn }) => dueOn <= today);
+  soonestFirst(items).filter(({ dueOn }) => isDue(dueOn, today));

@@ -5,7 +5,8 @@ import { skipOn } from '@/test/samples';
 import { daysApart, shiftDay } from './days';
 import { goalOutlook } from './goalOutlook';
 import { ledgerOf } from './ledger';
-import { asSkips, monthlyRate, monthlyYenOf, paceOn, typicalSkip } from './pace';
+import { asSkips, typicalSkip } from './ownTerms';
+import { monthlyRate, monthlyYenOf, paceOn } from './pace';
 
 const TODAY = '2027-01-06';
 const ago = (days, yen, fields) => days.map((back) => skipOn(shiftDay(TODAY, -back), yen, fields));

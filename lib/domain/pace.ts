@@ -9,9 +9,7 @@ import {
   type DayRange,
 } from './days';
 import { createPlan, DEFAULT_YEARS, futureValue, TIMES_A_YEAR } from './growth';
-import { byFrequency } from './habits';
 import { monthsOldestFirst } from './ledger';
-import { latestSkips } from './listing';
 import { memoByIdentity, memoLast } from './memo';
 import type { Ledger, Skip } from './model';
 import { matchesFilter, summariseMonth, summariseRange, tallyIn } from './totals';
@@ -176,39 +174,6 @@ export function paceOn(
     missing,
     isAfterBreak: counted.length < all.length || (all.length === 0 && hasOlder()),
   };
-}
-
-const TYPICAL_SAMPLE = 200;
-
-export type TypicalSkip = { categoryId: string; yen: number };
-
-/** The median amount of the category skipped most often lately. */
-export function typicalSkip(ledger: Ledger, today: Day): TypicalSkip | undefined {
-  const skips = latestSkips(ledger, { from: ALL_DAYS.from, to: today }, {}, TYPICAL_SAMPLE);
-  const [commonest] = byFrequency(skips, (skip) => skip.categoryId);
-  if (!commonest) return undefined;
-  // The lower of two middle amounts, so that it is one that was really skipped.
-  const yen = amountsOf(commonest.skips).sort()[Math.floor((commonest.skips.length - 1) / 2)] ?? 0;
-  return { categoryId: commonest.latest.categoryId, yen };
-}
-
-/** A rate as a number of skips, in the period that gives a natural figure. */
-export function asSkips({ yen, days }: DailyRate, skipYen: number) {
-  const yearly = (yen * TIMES_A_YEAR.daily) / days / skipYen;
-  const period = (['daily', 'weekly', 'monthly'] as const).find(
-    (each) => yearly / TIMES_A_YEAR[each] >= 2,
-  );
-  if (period) return { period, count: Math.round(yearly / TIMES_A_YEAR[period]) };
-  return { period: 'yearly' as const, count: Math.max(Math.round(yearly), 1) };
-}
-
-/** A number of days in the unit that gives a natural figure. */
-export function roughSpan(total: number) {
-  if (total < 60) return { unit: 'days' as const, count: Math.max(Math.round(total), 1) };
-  const years = total / TIMES_A_YEAR.daily;
-  return years < 2
-    ? { unit: 'months' as const, count: Math.round(years * TIMES_A_YEAR.monthly) }
-    : { unit: 'years' as const, count: Math.round(years) };
 }
 
 /** What a pace grows to over the calculator's usual term. */

@@ -21,9 +21,12 @@ const cover: CSSProperties = {
 export function DayPicker({ day, range, label, testID, onPick, children }: DayPickerProps) {
   // Holds the half-typed dates that pass through a focused input.
   const [typing, setTyping] = useState<string | null>(null);
-  const showPicker = useGuardedPress((event: MouseEvent<HTMLInputElement>) =>
-    event.currentTarget.showPicker(),
-  );
+  // The input keeps the focus after a pick from its calendar, but the next digit is for the pad.
+  const [calendar, setCalendar] = useState<'open' | 'picked' | null>(null);
+  const showPicker = useGuardedPress((event: MouseEvent<HTMLInputElement>) => {
+    setCalendar('open');
+    event.currentTarget.showPicker();
+  });
   return (
     <View style={typing !== null && styles.focused}>
       <View aria-hidden>{children}</View>
@@ -37,9 +40,15 @@ export function DayPicker({ day, range, label, testID, onPick, children }: DayPi
         style={cover}
         onClick={showPicker}
         onFocus={() => setTyping(day ?? '')}
-        onBlur={() => setTyping(null)}
+        data-picked={calendar === 'picked' || undefined}
+        onKeyDown={() => setCalendar(null)}
+        onBlur={() => {
+          setTyping(null);
+          setCalendar(null);
+        }}
         onChange={({ target: { value } }) => {
           setTyping(value);
+          if (calendar) setCalendar('picked');
           onPick(isDay(value) && isWithin(value, range) ? value : null);
         }}
       />

@@ -36,7 +36,7 @@ export function HardwareKeys({ pad, onEscape }: HardwareKeysProps) {
       tabbed.current = true;
       keepFocusInside(start.current?.closest('[aria-modal]'), event);
     }
-    if (!pad || target instanceof HTMLInputElement) return;
+    if (!pad || (target instanceof HTMLInputElement && !target.dataset.picked)) return;
     const padKey = key === 'Backspace' ? 'delete' : padKeyFor(key);
     if (padKey) {
       tabbed.current = false;

@@ -5,7 +5,8 @@ import { backupNudgeCount } from '@/lib/domain/backup/nudge';
 import { preselectedCategoryId, visibleCategories } from '@/lib/domain/categories';
 import { homeChips } from '@/lib/domain/chips';
 import { historyStart } from '@/lib/domain/listing';
-import { paceOn, typicalSkip } from '@/lib/domain/pace';
+import { typicalSkip } from '@/lib/domain/ownTerms';
+import { paceOn } from '@/lib/domain/pace';
 import { streakOn } from '@/lib/domain/streak';
 import { headlineTotals, summariseAll } from '@/lib/domain/totals';
 
