@@ -55,8 +55,8 @@ test('the browser’s Back closes a dialog, and only the dialog', async ({ app, 
 });
 
 test('Back from a page over ticked records leaves them ticked', async ({ app, page }) => {
-  await app.open('/category/cafe', { skips: [skipOn('2026-01-01'), skipOn(TODAY)] });
-  await app.tap('category-select', 'category-row', 'category-locked');
+  await app.open('/', { skips: [skipOn('2026-01-01'), skipOn(TODAY)] });
+  await app.tap('insight-open', 'share-cafe', 'category-select', 'category-row', 'category-locked');
   await expect(page).toHaveURL(/paywall/);
   await app.pressBack();
   await app.shows({ 'paywall-buy': [], 'category-selected': /^1 record/ });
