@@ -72,3 +72,17 @@ test('digits typed after a pick from the calendar go to the pad', async ({ app, 
   await page.keyboard.press('Enter');
   await app.shows({ 'latest-row': /Jan 10.*¥480/ });
 });
+
+test('Back to the page that the browser opened on keeps what was typed there', async ({
+  app,
+  page,
+}) => {
+  await app.open('/calculator');
+  await app.one('calc-amount').fill('38000');
+  await app.shows({ 'calc-result': '¥51,275' });
+  await app.tap('calc-record');
+  await expect(page).toHaveURL(/record/);
+  await app.pressBack();
+  await app.shows({ sheet: [] });
+  await expect(app.one('calc-amount')).toHaveValue('38,000');
+});

@@ -7,6 +7,7 @@ import { ToastHost } from '@/components/toasts/ToastHost';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { openBlankRecord } from '@/hooks/navigation';
 import { useAppStore } from '@/hooks/store';
+import { useKeptFirstPage } from '@/hooks/useKeptFirstPage';
 import { useLifecycle } from '@/hooks/useLifecycle';
 import { selectSettings } from '@/lib/store/selectors';
 
@@ -30,6 +31,7 @@ const PAGE = {
 
 export function RootStack() {
   useLifecycle();
+  useKeptFirstPage();
 
   return (
     <GestureHandlerRootView>
