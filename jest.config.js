@@ -26,6 +26,8 @@ const project = (platform, testMatch) => ({
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
+    // As in the bundles.
+    '^deepmerge$': '<rootDir>/lib/theme/mergeTheme.ts',
   },
   setupFilesAfterEnv: ['<rootDir>/test/phoneSetup.ts'],
   transformIgnorePatterns: [

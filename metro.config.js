@@ -16,6 +16,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
   // Paper would bring in the whole 1.3 MB icon font.
   if (name === '@expo/vector-icons/MaterialCommunityIcons')
     return { type: 'sourceFile', filePath: require.resolve('./lib/theme/iconSet.ts') };
+  if (name === 'deepmerge' && context.originModulePath.includes('react-theme-provider'))
+    return { type: 'sourceFile', filePath: require.resolve('./lib/theme/mergeTheme.ts') };
   return context.resolveRequest(context, name, platform);
 };
 
