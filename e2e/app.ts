@@ -93,14 +93,12 @@ export const test = base.extend({
 
   app: async ({ page, build, holdsToasts }, run) => {
     if (holdsToasts)
-      await page
-        .context()
-        .addInitScript(() =>
-          Object.defineProperty(document, 'visibilityState', {
-            value: 'hidden',
-            configurable: true,
-          }),
-        );
+      await page.context().addInitScript(() =>
+        Object.defineProperty(document, 'visibilityState', {
+          value: 'hidden',
+          configurable: true,
+        }),
+      );
     const site = await serve(build);
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));

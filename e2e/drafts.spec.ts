@@ -80,6 +80,7 @@ test('Back to the page that the browser opened on keeps what was typed there', a
   await app.open('/calculator');
   await app.one('calc-amount').fill('38000');
   await app.shows({ 'calc-result': '¥51,275' });
+  await page.clock.runFor(1000);
   await app.tap('calc-record');
   await expect(page).toHaveURL(/record/);
   await app.pressBack();

@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -48,9 +48,12 @@ export function HomeScreen() {
 
 /** Drawn after the first frame and the Record sheet's code, and not while that sheet is opening. */
 function LowerSections({ hasRecords }: { hasRecords: boolean }) {
-  const isFocused = useIsFocused();
+  const pathname = usePathname();
+  const isFocused = pathname === '/';
   const hasPainted = useStagedCount(1, isFocused) > 0;
   const [isSheetLoaded, setIsSheetLoaded] = useState(false);
+  // A quick tap opens the sheet first, and a preload would then only hold it up.
+  if (pathname === '/record' && !isSheetLoaded) setIsSheetLoaded(true);
   const shown = useStagedCount(hasRecords ? 4 : 1, isFocused && isSheetLoaded);
   if (hasPainted && !isSheetLoaded) return <SheetPreload onDone={() => setIsSheetLoaded(true)} />;
   return (

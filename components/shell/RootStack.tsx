@@ -7,8 +7,8 @@ import { ToastHost } from '@/components/toasts/ToastHost';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { openBlankRecord } from '@/hooks/navigation';
 import { useAppStore } from '@/hooks/store';
-import { useKeptFirstPage } from '@/hooks/useKeptFirstPage';
 import { useLifecycle } from '@/hooks/useLifecycle';
+import { refileFirstHistoryEntry } from '@/lib/platform/firstHistoryEntry';
 import { selectSettings } from '@/lib/store/selectors';
 
 import { Scene } from './Scene';
@@ -31,7 +31,7 @@ const PAGE = {
 
 export function RootStack() {
   useLifecycle();
-  useKeptFirstPage();
+  useEffect(() => refileFirstHistoryEntry(), []);
 
   return (
     <GestureHandlerRootView>
