@@ -37,7 +37,12 @@ test('a refund reverts the theme and the window, and buying again brings the cho
     settings: { themeColor: 'pink', themeTone: 'vivid' },
   });
   await expect(app.all('history-row')).toHaveCount(1);
-  await page.waitForFunction(() => window.testStore);
+  // A "no" that overlaps the launch check's "yes" would be dropped as stale.
+  await expect
+    .poll(
+      async () => JSON.parse((await app.stored())['savings:head']).install.entitlement.verifiedAt,
+    )
+    .not.toBe(PRO.verifiedAt);
   await page.evaluate(() => {
     window.testStore.isPro = false;
     document.dispatchEvent(new Event('visibilitychange'));
