@@ -160,6 +160,7 @@ test('11. Pro purchase', async ({ app, page }) => {
 
   await page.evaluate(() => localStorage.clear());
   await app.go('/paywall');
+  await expect(app.one('paywall-buy')).toBeEnabled();
   await page.clock.runFor(2000);
   await app.tap('paywall-restore');
   await app.shows({ 'paywall-notice': /No Pro purchase was found/ });
