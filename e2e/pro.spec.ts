@@ -63,6 +63,11 @@ test('the week start changes This week', async ({ app }) => {
 test.describe('the release build', () => {
   test.use({ build: 'dist' });
 
+  test('ships no font but the cut-down icons', () => {
+    const fonts = readdirSync('dist', { recursive: true }).filter((path) => path.endsWith('.ttf'));
+    expect(fonts).toEqual([expect.stringMatching(/fonts.icons\./)]);
+  });
+
   test('comes with the privacy policy, in both languages', async ({ app, page }) => {
     await app.go('/privacy.html');
     await expect(page.getByRole('heading', { level: 1 })).toHaveText([/Privacy/, /プライバシー/]);
